@@ -1,0 +1,22 @@
+/** Mongolian label of each `part_of_speech` value in the dictionary. */
+export const PART_OF_SPEECH_LABELS = {
+  adjective: 'тэмдэг нэр',
+  adverb: 'дайвар үг',
+  auxiliary: 'туслах үйл үг',
+  classifier: 'тоолох үг',
+  conjunction: 'холбоос үг',
+  determiner: 'тодотгогч үг',
+  interjection: 'аялга үг',
+  modal: 'баймж үйл үг',
+  noun: 'нэр үг',
+  numeral: 'тооны нэр',
+  onomatopoeia: 'дуурайх үг',
+  particle: 'сул үг',
+  phrase: 'хэллэг',
+  prefix: 'угтвар',
+  preposition: 'угтвар үг',
+  pronoun: 'төлөөний үг',
+  quantifier: 'тоо хэмжээний үг',
+  suffix: 'дагавар',
+  verb: 'үйл үг',
+};

@@ -1,0 +1,10 @@
+const LEADING_PUNCTUATION = /^[“"(（《]+/;
+const TRAILING_PUNCTUATION = /[.,!?;:”")。，！？；：、）》…]+$/;
+const ABBREVIATION = /^(?:(?:[a-z]\.){2,}|(?:Mr|Mrs|Ms|Dr)\.)/;
+
+/** Splits an example at its spaces into tiles, without sentence punctuation. */
+export const splitTiles = text =>
+  text.split(' ').map(token => {
+    const word = token.replace(LEADING_PUNCTUATION, '');
+    return ABBREVIATION.exec(word)?.[0] ?? word.replace(TRAILING_PUNCTUATION, '');
+  });
