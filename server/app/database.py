@@ -1,0 +1,31 @@
+from collections.abc import Iterable
+from typing import Any
+
+from sqlalchemy import ARRAY, ColumnElement, Engine, Table, any_, literal
+from sqlmodel import Session, SQLModel, create_engine
+
+POOL_SIZE = 20
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        database_url,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_pre_ping=True,
+        # Statement parameters hold e-mail addresses, which must stay out of logged errors.
+        hide_parameters=True,
+    )
+
+
+def create_session(engine: Engine) -> Session:
+    return Session(engine, expire_on_commit=False)
+
+
+def get_table(model: type[SQLModel]) -> Table:
+    return SQLModel.metadata.tables[str(model.__tablename__)]
+
+
+def match_any(column: ColumnElement[Any], values: Iterable[Any]) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, with one array parameter in place of one parameter per value."""
+    return column == any_(literal(list(values), ARRAY(column.type)))

@@ -1,0 +1,54 @@
+import hashlib
+import math
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, case, col, delete
+
+from app.clock import get_current_time
+from app.errors import ApiError
+from app.rate_limits.models import RateLimitWindow
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_request_count: int
+    window: timedelta
+
+
+def enforce_rate_limit(session: Session, limit: RateLimit, subject: object) -> None:
+    """Count one request by `subject` and raise 429 past `limit`. Commits `session`."""
+    now = get_current_time()
+    key = hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
+    count_column = col(RateLimitWindow.request_count)
+    expiry_column = col(RateLimitWindow.expires_at)
+    is_open = expiry_column > now
+    request_count, expires_at = session.exec(
+        insert(RateLimitWindow)
+        .values(key=key, request_count=1, expires_at=now + limit.window)
+        .on_conflict_do_update(
+            index_elements=["key"],
+            set_={
+                "request_count": case((is_open, count_column + 1), else_=1),
+                "expires_at": case((is_open, expiry_column), else_=now + limit.window),
+            },
+        )
+        .returning(count_column, expiry_column)
+    ).one()
+    session.commit()
+    if request_count > limit.max_request_count:
+        raise ApiError(
+            429,
+            "rate_limited",
+            f"{limit.name} allows {limit.max_request_count} requests per {limit.window}",
+            {"Retry-After": str(math.ceil((expires_at - now).total_seconds()))},
+        )
+
+
+def delete_expired_windows(session: Session) -> None:
+    session.exec(
+        delete(RateLimitWindow).where(col(RateLimitWindow.expires_at) <= get_current_time())
+    )
+    session.commit()

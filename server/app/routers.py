@@ -1,0 +1,17 @@
+from fastapi import APIRouter
+from pydantic.alias_generators import to_camel
+
+from app.auth.router import router as auth_router
+from app.errors import ErrorResponse
+from app.health import router as health_router
+from app.sync.router import router as sync_router
+from app.users.router import router as users_router
+
+api_router = APIRouter(
+    responses={"default": {"model": ErrorResponse, "description": "An error with a stable code"}},
+    generate_unique_id_function=lambda route: to_camel(route.name),
+)
+api_router.include_router(auth_router)
+api_router.include_router(health_router)
+api_router.include_router(sync_router)
+api_router.include_router(users_router)

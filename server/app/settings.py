@@ -1,0 +1,33 @@
+from typing import Literal
+
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings that migrations and operator commands need."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+
+    @field_validator("database_url")
+    @classmethod
+    def select_driver(cls, database_url: str) -> str:
+        url = make_url(database_url).set(drivername="postgresql+psycopg")
+        return url.render_as_string(hide_password=False)
+
+
+class Settings(DatabaseSettings):
+    """Each field is read from the environment variable of the same name."""
+
+    secret_key: SecretStr = Field(min_length=32)
+    broker_url: str | None = None
+
+    mail_sender: str
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None

@@ -1,0 +1,32 @@
+from datetime import date, datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger
+from sqlmodel import Field, SQLModel
+
+from app.clock import get_current_time
+
+
+class User(SQLModel, table=True):
+    """The account. Targets, levels, goal, reminder and timezone are `Setting` records."""
+
+    __tablename__ = "users"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    # The lower-case e-mail address.
+    auth_id: str = Field(unique=True)
+    # None until onboarding is complete.
+    username: str | None = Field(default=None, unique=True)
+    display_language: str = "mn"
+    league_tier: int = 1
+    premium_until: datetime | None = None
+    created_at: datetime = Field(default_factory=get_current_time)
+
+    # Derived from daily totals. `streak` is the run of days that ends on `last_study_date`.
+    streak: int = 0
+    longest_streak: int = 0
+    last_study_date: date | None = None
+    total_xp: int = 0
+
+    # The highest sequence number given to one of this user's synced records.
+    last_sequence: int = Field(default=0, sa_type=BigInteger)

@@ -1,0 +1,24 @@
+"""Development entry: the real API and worker, pointed at the stand-in app, plus test routes."""
+
+from starlette.middleware.cors import CORSMiddleware
+
+from app.auth.dependencies import RENEWED_TOKEN_HEADER
+from app.main import create_app
+from app.services import create_services
+from app.worker import create_worker
+from dev import logins
+from dev.settings import BUNDLER_PORT, create_dev_settings
+
+settings = create_dev_settings()
+services = create_services(settings)
+worker = create_worker(settings, services)
+
+app = create_app(settings, services)
+app.include_router(logins.router)
+app.add_middleware(
+    CORSMiddleware,
+    allow_origins=[f"http://localhost:{BUNDLER_PORT}", f"http://127.0.0.1:{BUNDLER_PORT}"],
+    allow_methods=["*"],
+    allow_headers=["*"],
+    expose_headers=[RENEWED_TOKEN_HEADER],
+)

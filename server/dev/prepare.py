@@ -1,0 +1,18 @@
+"""Creates, migrates and seeds the development database."""
+
+from app.cli import CONTENT_DIRECTORY
+from app.database import create_database_engine, create_session
+from app.dictionary.service import replace_dictionary
+from dev.databases import prepare_database
+from dev.settings import create_dev_settings
+
+
+def seed_database(database_url: str) -> None:
+    with create_session(create_database_engine(database_url)) as session:
+        replace_dictionary(session, CONTENT_DIRECTORY)
+
+
+if __name__ == "__main__":
+    settings = create_dev_settings()
+    prepare_database(settings.database_url)
+    seed_database(settings.database_url)

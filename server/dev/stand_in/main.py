@@ -1,0 +1,19 @@
+"""The stand-in app: plays the outside parties, with an in-memory store."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from dev.settings import SMTP_PORT
+from dev.stand_in import mailbox
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    with mailbox.run_smtp_server(SMTP_PORT) as app.state.mailbox:
+        yield
+
+
+app = FastAPI(title="Toti stand-in", lifespan=run_lifespan)
+app.include_router(mailbox.router)
