@@ -3,11 +3,11 @@ import json
 import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
+from fastapi.testclient import TestClient
 from pydantic import ValidationError
 from sqlmodel import SQLModel
 
-from app.database import create_database_engine
-from app.main import create_api
+from app.main import create_api, create_app
 from app.migrations import SERVER_DIRECTORY
 from app.settings import Settings
 from tests.network import find_free_port, get_error
@@ -33,10 +33,11 @@ def test_health_check_passes_with_a_database(anonymous_client):
     assert anonymous_client.get("/health").status_code == 200
 
 
-def test_health_check_fails_without_a_database(app, anonymous_client, monkeypatch):
-    engine = create_database_engine(f"postgresql+psycopg://127.0.0.1:{find_free_port()}/toti")
-    monkeypatch.setattr(app.state, "engine", engine)
-    assert get_error(anonymous_client.get("/health")) == (503, "database_unavailable")
+def test_health_check_fails_without_a_database(app, settings):
+    database_url = f"postgresql+psycopg://127.0.0.1:{find_free_port()}/toti"
+    unreachable_settings = settings.model_copy(update={"database_url": database_url})
+    client = TestClient(create_app(unreachable_settings, app.state.services))
+    assert get_error(client.get("/health")) == (503, "database_unavailable")
 
 
 def test_unknown_route_has_an_error_code(anonymous_client):

@@ -1,15 +1,16 @@
 import re
 from concurrent.futures import ThreadPoolExecutor
-from dataclasses import replace
 from datetime import timedelta
 
 import pytest
+from fastapi.testclient import TestClient
 from sqlmodel import select
 
 from app.auth.models import SignInCode
 from app.clock import get_current_time
-from app.mail import SmtpMailer
+from app.main import create_app
 from app.rate_limits.service import RateLimit
+from app.services import create_services
 from tests.network import find_free_port, get_error
 
 EMAIL = "learner@example.com"
@@ -117,10 +118,10 @@ def test_sending_is_limited_per_client(anonymous_client, request_code, monkeypat
     assert get_error(response) == (429, "rate_limited")
 
 
-def test_unreachable_mail_server_is_reported(app, anonymous_client, settings, monkeypatch):
-    mailer = SmtpMailer(settings.model_copy(update={"smtp_port": find_free_port()}))
-    monkeypatch.setattr(app.state, "services", replace(app.state.services, mailer=mailer))
-    response = anonymous_client.post("/auth/code", json={"email": EMAIL})
+@pytest.mark.usefixtures("session")
+def test_unreachable_mail_server_is_reported(settings):
+    services = create_services(settings.model_copy(update={"smtp_port": find_free_port()}))
+    response = TestClient(create_app(settings, services)).post("/auth/code", json={"email": EMAIL})
     assert get_error(response) == (503, "mail_unavailable")
 
 
