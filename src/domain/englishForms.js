@@ -1,11 +1,18 @@
 const VOWEL_SUFFIXES = ['ed', 'ing', 'er', 'est'];
 
-const appendSuffixes = (stem, suffixes) => suffixes.map(suffix => stem + suffix);
+const appendSuffixes = (stem, suffixes) =>
+  suffixes.map(suffix => stem + suffix);
 
 // Over-generates (both "visited" and "visitted"): forms are matched, never displayed.
 const listRegularInflections = word => {
   if (/[^aeiou]y$/.test(word)) {
-    return appendSuffixes(word.slice(0, -1), ['ies', 'ied', 'ier', 'iest', 'ying']);
+    return appendSuffixes(word.slice(0, -1), [
+      'ies',
+      'ied',
+      'ier',
+      'iest',
+      'ying',
+    ]);
   }
   if (word.endsWith('ie')) {
     return [`${word}s`, `${word}d`, `${word.slice(0, -2)}ying`];
@@ -36,5 +43,7 @@ const listPhraseInflections = phrase => {
 /** Lists the lower-case forms of `headword`: itself, `variantForms` and their regular inflections. */
 export const listEnglishForms = (headword, variantForms = []) => {
   const baseForms = [headword, ...variantForms].map(form => form.toLowerCase());
-  return [...new Set([...baseForms, ...baseForms.flatMap(listPhraseInflections)])];
+  return [
+    ...new Set([...baseForms, ...baseForms.flatMap(listPhraseInflections)]),
+  ];
 };

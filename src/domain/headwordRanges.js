@@ -8,7 +8,9 @@ const findChineseRanges = (text, headword) => {
     return [[start, start + headword.length]];
   }
   // A separable verb (见面) or a pattern (虽然……但是……) has other words between its characters.
-  const parts = headword.includes('…') ? headword.split('……').filter(Boolean) : [...headword];
+  const parts = headword.includes('…')
+    ? headword.split('……').filter(Boolean)
+    : [...headword];
   const ranges = [];
   let offset = 0;
   for (const part of parts) {
@@ -28,7 +30,10 @@ const findEnglishRanges = (text, forms) => {
     let start = text.indexOf(form);
     while (start >= 0) {
       const end = start + form.length;
-      if ((isContraction || !isLetter(text[start - 1])) && !isLetter(text[end])) {
+      if (
+        (isContraction || !isLetter(text[start - 1])) &&
+        !isLetter(text[end])
+      ) {
         return [[start, end]];
       }
       start = text.indexOf(form, start + 1);
@@ -41,4 +46,7 @@ const findEnglishRanges = (text, forms) => {
 export const findHeadwordRanges = (text, {lang, headword, variantForms}) =>
   lang === 'zh'
     ? findChineseRanges(text, headword)
-    : findEnglishRanges(text.toLowerCase(), listEnglishForms(headword, variantForms));
+    : findEnglishRanges(
+        text.toLowerCase(),
+        listEnglishForms(headword, variantForms),
+      );

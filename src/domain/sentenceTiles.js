@@ -6,5 +6,7 @@ const ABBREVIATION = /^(?:(?:[a-z]\.){2,}|(?:Mr|Mrs|Ms|Dr)\.)/;
 export const splitTiles = text =>
   text.split(' ').map(token => {
     const word = token.replace(LEADING_PUNCTUATION, '');
-    return ABBREVIATION.exec(word)?.[0] ?? word.replace(TRAILING_PUNCTUATION, '');
+    return (
+      ABBREVIATION.exec(word)?.[0] ?? word.replace(TRAILING_PUNCTUATION, '')
+    );
   });

@@ -1,0 +1,37 @@
+export const SIGN_IN_CODE_LENGTH = 6;
+
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
+const USERNAME_PATTERN = /^[a-z0-9_]{3,20}$/;
+const USERNAME_STEMS = [
+  'toti',
+  'burged',
+  'shonhor',
+  'togoruu',
+  'irves',
+  'tahi',
+  'mazaalai',
+  'boljmor',
+];
+
+export const normalizeEmail = email => email.trim().toLowerCase();
+
+export const isValidEmail = email => EMAIL_PATTERN.test(normalizeEmail(email));
+
+/** Keeps the digits of a typed or pasted code. */
+export const normalizeSignInCode = text =>
+  text.normalize('NFKC').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+
+export const normalizeUsername = username =>
+  username.trim().replace(/^@/, '').toLowerCase();
+
+export const isValidUsername = username =>
+  USERNAME_PATTERN.test(normalizeUsername(username));
+
+/** `random` returns a number in [0, 1). The result reveals nothing of the e-mail address. */
+export const suggestUsername = random => {
+  const stem = USERNAME_STEMS[Math.floor(random() * USERNAME_STEMS.length)];
+  return `${stem}_${10000 + Math.floor(random() * 90000)}`;
+};
+
+export const hasPremium = (user, now) =>
+  user.premiumUntil !== null && Date.parse(user.premiumUntil) > now;

@@ -1,0 +1,33 @@
+import {
+  isValidEmail,
+  isValidUsername,
+  normalizeSignInCode,
+  normalizeUsername,
+  suggestUsername,
+} from './account';
+
+test.each([
+  [' Learner@Example.COM ', true],
+  ['learner@example', false],
+  ['learner example@example.com', false],
+])('isValidEmail(%j) is %s', (email, expected) => {
+  expect(isValidEmail(email)).toBe(expected);
+});
+
+test.each(['123 456', '123-456', 'Код: 123456\n', '１２３４５６'])(
+  'the pasted code %j keeps its digits',
+  text => {
+    expect(normalizeSignInCode(text)).toBe('123456');
+  },
+);
+
+test('a username loses its spaces, at sign and capitals', () => {
+  expect(normalizeUsername(' @Toti_07 ')).toBe('toti_07');
+});
+
+test.each([0, 0.5, 0.999999])(
+  'the username suggested for random value %d is valid',
+  value => {
+    expect(isValidUsername(suggestUsername(() => value))).toBe(true);
+  },
+);

@@ -1,0 +1,43 @@
+// All date logic. A time is epoch milliseconds; a local date is YYYY-MM-DD in the device's zone.
+// dayjs.tz() conversions give wrong dates on Hermes, so the plugin only names the zone.
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const DAYS_PER_WEEK = 7;
+
+export const MS_PER_DAY = 24 * 60 * 60 * 1000;
+
+export const getDeviceTimezone = () => dayjs.tz.guess();
+
+export const getLocalDate = time => dayjs(time).format(DATE_FORMAT);
+
+export const getLocalHour = time => dayjs(time).hour();
+
+export const getStartOfDay = time => dayjs(time).startOf('day').valueOf();
+
+export const getStartOfNextDay = time =>
+  dayjs(time).add(1, 'day').startOf('day').valueOf();
+
+export const addDays = (localDate, dayCount) =>
+  dayjs.utc(localDate).add(dayCount, 'day').format(DATE_FORMAT);
+
+/** Lists the dates from Monday to Sunday of the week that holds `localDate`. */
+export const listWeekDates = localDate => {
+  const daysSinceMonday =
+    (dayjs.utc(localDate).day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  return Array.from({length: DAYS_PER_WEEK}, (_, index) =>
+    addDays(localDate, index - daysSinceMonday),
+  );
+};
+
+/** Adds `minuteCount` to an HH:mm clock time, wrapping at midnight. */
+export const addClockMinutes = (clockTime, minuteCount) =>
+  dayjs
+    .utc(`2000-01-01T${clockTime}`)
+    .add(minuteCount, 'minute')
+    .format('HH:mm');

@@ -1,0 +1,63 @@
+// The state of one review session. Each transition keeps the state before it, for undo.
+import {MIN_PASSING_GRADE} from './scheduling';
+import {NEW_CARD_XP, REVIEW_XP} from './xp';
+
+// A failed card returns after this many other cards, or last if fewer remain.
+const PRACTICE_GAP = 8;
+
+export const createReviewSession = cardIds => ({
+  queue: cardIds,
+  totalCount: cardIds.length,
+  logs: [],
+  stepIndex: 0,
+  undoStep: null,
+});
+
+const advanceSession = (session, changes, action) => ({
+  ...session,
+  ...changes,
+  stepIndex: session.stepIndex + 1,
+  undoStep: {session, ...action},
+});
+
+/** `log` is the stored ReviewLog, or null when the grade was practice. */
+export const applyGrade = (session, grade, log) => {
+  const [cardId, ...queue] = session.queue;
+  if (grade < MIN_PASSING_GRADE) {
+    queue.splice(PRACTICE_GAP, 0, cardId);
+  }
+  return advanceSession(
+    session,
+    {queue, logs: log ? [...session.logs, log] : session.logs},
+    {log},
+  );
+};
+
+/** Removes the current card from the session. */
+export const skipCard = session => ({
+  ...session,
+  queue: session.queue.slice(1),
+  totalCount: session.totalCount - 1,
+});
+
+export const applySuspension = session =>
+  advanceSession(session, skipCard(session), {
+    suspendedCardId: session.queue[0],
+  });
+
+export const summarizeLogs = logs => {
+  const missedCardIds = logs
+    .filter(log => log.grade < MIN_PASSING_GRADE)
+    .map(log => log.cardId);
+  return {
+    cardCount: logs.length,
+    accuracyPercent: Math.round(
+      (100 * (logs.length - missedCardIds.length)) / logs.length,
+    ),
+    xp: logs.reduce(
+      (sum, log) => sum + (log.prevInterval === 0 ? NEW_CARD_XP : REVIEW_XP),
+      0,
+    ),
+    missedCardIds,
+  };
+};
