@@ -1,0 +1,17 @@
+import {listRecords, writeRecords} from './records';
+import {runTransaction} from './transactions';
+
+const DEFAULT_PREFERENCE = {suspended: false, meaningMn: null};
+
+/** `changes` holds `suspended`, the learner's own `meaningMn`, or both. */
+export const updateCardPreference = (database, cardId, changes) =>
+  runTransaction(database, async () => {
+    const [preference = DEFAULT_PREFERENCE] = await listRecords(
+      database,
+      'cardPreferences',
+      [cardId],
+    );
+    await writeRecords(database, 'cardPreferences', [
+      {...preference, ...changes, id: cardId},
+    ]);
+  });

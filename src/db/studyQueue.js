@@ -1,0 +1,151 @@
+// Chooses the cards to study. `deck` is `{groupId}`, `{lang, level}`, or undefined for all decks.
+import {getLocalDate, getStartOfDay, getStartOfNextDay} from '../domain/dates';
+import {getSelectedLevel, getSyllabus, LEVELS} from '../domain/levels';
+import {interleaveLists} from '../domain/lists';
+import {getDailyTotals} from './dailyTotals';
+
+const LIVE_LINKS = `
+  groupWords AS links JOIN groups ON groups.id = links.groupId
+  WHERE NOT links.deleted AND NOT groups.deleted`;
+
+// Each of these builds a SQL condition on the card id in the column `cardId`.
+const matchUnsuspended = cardId =>
+  `NOT EXISTS (SELECT 1 FROM cardPreferences WHERE id = ${cardId} AND suspended)`;
+const matchUnstarted = cardId =>
+  `NOT EXISTS (SELECT 1 FROM cards WHERE id = ${cardId} AND state != 'new')`;
+const matchOwnWord = cardId =>
+  `EXISTS (SELECT 1 FROM words WHERE id = ${cardId} AND NOT deleted)`;
+const matchEntry = cardId =>
+  `EXISTS (SELECT 1 FROM dictionary.entries WHERE id = ${cardId})`;
+
+const buildDeckFilter = (deck, settings) => {
+  if (deck?.groupId) {
+    return {
+      condition: `EXISTS (SELECT 1 FROM ${LIVE_LINKS} AND links.id = $groupId || ':' || cards.id)`,
+      parameters: {$groupId: deck.groupId},
+    };
+  }
+  if (deck) {
+    return {
+      condition: `EXISTS (
+        SELECT 1 FROM dictionary.levelEntries
+        WHERE syllabus = $syllabus AND level = $level AND entryId = cards.id)`,
+      parameters: {
+        $syllabus: getSyllabus(deck.lang, settings),
+        $level: deck.level,
+      },
+    };
+  }
+  // An entry id starts with its language. Own and saved words are studied in either language.
+  return {
+    condition: `(
+      substr(cards.id, 1, 2) IN (SELECT value FROM json_each($targets))
+      OR ${matchOwnWord('cards.id')}
+      OR EXISTS (SELECT 1 FROM ${LIVE_LINKS} AND links.cardId = cards.id))`,
+    parameters: {$targets: JSON.stringify(settings.targets)},
+  };
+};
+
+const selectDueCards = (database, columns, {settings, deck, now}) => {
+  const {condition, parameters} = buildDeckFilter(deck, settings);
+  return database.getAllAsync(
+    `SELECT ${columns} FROM cards
+     WHERE dueAt < $startOfNextDay AND lastReviewedAt < $startOfDay
+       AND ${condition}
+       AND ${matchUnsuspended('cards.id')}
+       AND (${matchEntry('cards.id')} OR ${matchOwnWord('cards.id')})
+     ORDER BY dueAt`,
+    {
+      ...parameters,
+      $startOfDay: getStartOfDay(now),
+      $startOfNextDay: getStartOfNextDay(now),
+    },
+  );
+};
+
+export const countDueCards = async (database, options) => {
+  const [{cardCount}] = await selectDueCards(
+    database,
+    'count(*) AS cardCount',
+    options,
+  );
+  return cardCount;
+};
+
+export const listDueCardIds = async (database, options) =>
+  (await selectDueCards(database, 'id', options)).map(row => row.id);
+
+/** Lists unstarted own and saved words, oldest first; with `groupId`, only that group's. */
+const listNewSavedCardIds = async (database, {groupId = null, limit}) => {
+  const rows = await database.getAllAsync(
+    `SELECT cardId FROM (
+       SELECT id AS cardId, createdAt FROM words WHERE NOT deleted AND $groupId IS NULL
+       UNION ALL
+       SELECT cardId, links.createdAt FROM ${LIVE_LINKS} AND ($groupId IS NULL OR groupId = $groupId)
+     ) AS saved
+     WHERE ${matchUnstarted('saved.cardId')} AND ${matchUnsuspended('saved.cardId')}
+       AND (${matchEntry('saved.cardId')} OR ${matchOwnWord('saved.cardId')})
+     GROUP BY cardId ORDER BY min(createdAt), cardId LIMIT $limit`,
+    {$groupId: groupId, $limit: limit},
+  );
+  return rows.map(row => row.cardId);
+};
+
+/** Lists unstarted entries by level and then by id, which is frequency order. */
+const listNewLevelCardIds = async (
+  database,
+  {syllabus, minLevel, maxLevel = LEVELS.length, limit},
+) => {
+  const rows = await database.getAllAsync(
+    `SELECT entryId FROM dictionary.levelEntries AS candidates
+     WHERE syllabus = ? AND level BETWEEN ? AND ?
+       AND ${matchUnstarted('candidates.entryId')} AND ${matchUnsuspended('candidates.entryId')}
+     ORDER BY level, entryId LIMIT ?`,
+    [syllabus, minLevel, maxLevel, limit],
+  );
+  return rows.map(row => row.entryId);
+};
+
+/** Lists the new cards that the daily goal still allows at `now`. */
+export const listNewCardIds = async (database, {settings, deck, now}) => {
+  const {newCardCount} = await getDailyTotals(database, getLocalDate(now));
+  const limit = settings.dailyGoal - newCardCount;
+  if (limit <= 0) {
+    return [];
+  }
+  if (deck?.groupId) {
+    return listNewSavedCardIds(database, {groupId: deck.groupId, limit});
+  }
+  if (deck) {
+    const syllabus = getSyllabus(deck.lang, settings);
+    return listNewLevelCardIds(database, {
+      syllabus,
+      minLevel: deck.level,
+      maxLevel: deck.level,
+      limit,
+    });
+  }
+  const savedCardIds = await listNewSavedCardIds(database, {limit});
+  const cardIdsByLanguage = await Promise.all(
+    settings.targets.map(lang =>
+      listNewLevelCardIds(database, {
+        syllabus: getSyllabus(lang, settings),
+        minLevel: getSelectedLevel(lang, settings),
+        limit,
+      }),
+    ),
+  );
+  if (newCardCount % 2 === 1) {
+    // Continues the alternation where today's earlier session stopped.
+    cardIdsByLanguage.reverse();
+  }
+  return [
+    ...new Set([...savedCardIds, ...interleaveLists(cardIdsByLanguage)]),
+  ].slice(0, limit);
+};
+
+/** Lists the card ids of a review session: due cards, then new ones. */
+export const buildStudyQueue = async (database, options) => [
+  ...(await listDueCardIds(database, options)),
+  ...(await listNewCardIds(database, options)),
+];

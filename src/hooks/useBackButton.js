@@ -1,0 +1,20 @@
+import {useEffect, useEffectEvent} from 'react';
+import {BackHandler, Platform} from 'react-native';
+
+/** While `isEnabled`, Android's back button calls `onPress` and does not leave the screen. */
+export const useBackButton = (isEnabled, onPress) => {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handlePress();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isEnabled]);
+};

@@ -1,0 +1,16 @@
+import {openDatabaseAsync} from 'expo-sqlite';
+import {prepareDatabase} from '../db/prepareDatabase';
+
+const getDatabaseName = userId => `account-${userId}.db`;
+
+/** Each account has its own file. `installDictionary` resolves to the dictionary's path. */
+export const createAccountDatabases = installDictionary => ({
+  openDatabase: async userId => {
+    const dictionaryPath = await installDictionary();
+    const database = await openDatabaseAsync(getDatabaseName(userId), {
+      useNewConnection: true,
+    });
+    await prepareDatabase(database, dictionaryPath);
+    return database;
+  },
+});

@@ -1,0 +1,15 @@
+import {createAccountDatabases} from './accountDatabase';
+import {createAudioService} from './audio/audioService';
+import {clipPlayer} from './audio/clipPlayer';
+import {systemVoice} from './audio/systemVoice';
+import {installDictionary} from './dictionaryFile';
+import {sharing} from './sharing';
+import {tokenStorage} from './tokenStorage';
+
+/** Creates the services that need the phone alone, and no account with an outside party. */
+export const createDeviceServices = () => ({
+  accountDatabases: createAccountDatabases(installDictionary),
+  audio: createAudioService({systemVoice, clipPlayer}),
+  sharing,
+  tokenStorage,
+});

@@ -1,0 +1,12 @@
+import {create} from 'zustand';
+
+export const useUiStore = create(() => ({
+  themePreference: 'system',
+  toast: null,
+}));
+
+/** Shows `message` briefly. `action` is an optional `{label, onPress}`. */
+export const showToast = (message, action) =>
+  useUiStore.setState({toast: {message, action}});
+
+export const hideToast = () => useUiStore.setState({toast: null});

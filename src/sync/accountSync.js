@@ -1,0 +1,74 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {addNetworkStateListener} from 'expo-network';
+import {AppState} from 'react-native';
+import {getSettings, updateSettings} from '../db/settings';
+import {getDeviceTimezone} from '../domain/dates';
+import {useSessionStore} from '../store/sessionStore';
+import {useSyncStore} from '../store/syncStore';
+import {syncDatabase} from './syncDatabase';
+import {createSyncScheduler} from './syncScheduler';
+
+// Small enough to upload within the request timeout on a 2G connection.
+const RETRY_BATCH_SIZE = 100;
+
+const updateTimezone = async database => {
+  const timezone = getDeviceTimezone();
+  if (timezone && timezone !== (await getSettings(database)).timezone) {
+    await updateSettings(database, {timezone});
+  }
+};
+
+const publishResponse = ({user, cursor, lastSequence}) => {
+  useSessionStore.getState().setUser(user);
+  useSyncStore.setState({
+    hasFailed: false,
+    pullProgress: lastSequence > 0 ? cursor / lastSequence : 1,
+  });
+};
+
+/** Syncs now, on reconnect and on foreground, until `stopSync`. `onSettled` follows each run. */
+export const startAccountSync = ({database, apiClient, onSettled}) => {
+  const abortController = new AbortController();
+  const connection = {
+    database,
+    apiClient,
+    storage: AsyncStorage,
+    signal: abortController.signal,
+  };
+
+  const {requestSync, stopSync} = createSyncScheduler(async ({isRetry}) => {
+    useSyncStore.setState({isSyncing: true});
+    try {
+      await updateTimezone(database);
+      await syncDatabase(connection, {
+        batchSize: isRetry ? RETRY_BATCH_SIZE : undefined,
+        onResponse: publishResponse,
+      });
+    } catch (error) {
+      useSyncStore.setState({hasFailed: true});
+      throw error;
+    } finally {
+      await onSettled();
+      useSyncStore.setState({isSyncing: false});
+    }
+  });
+
+  const subscriptions = [
+    addNetworkStateListener(({isConnected}) => isConnected && requestSync()),
+    AppState.addEventListener(
+      'change',
+      state => state === 'active' && requestSync(),
+    ),
+  ];
+  useSyncStore.setState(useSyncStore.getInitialState());
+  requestSync();
+
+  return {
+    requestSync,
+    stopSync: () => {
+      subscriptions.forEach(subscription => subscription.remove());
+      abortController.abort();
+      return stopSync();
+    },
+  };
+};

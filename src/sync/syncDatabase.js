@@ -1,0 +1,116 @@
+import {recomputeStaleData, storePulledPage} from '../db/pulledChanges';
+import {
+  countPendingRecords,
+  listAllRecordKeys,
+  readPendingBatch,
+  requeueRecords,
+} from '../db/syncQueue';
+import {syncChanges} from '../services/api/sync';
+import {loadQueueState, saveQueueState} from './queueState';
+
+const DEFAULT_BATCH_SIZE = 1000;
+
+/** Sends one batch, stores one page, and returns the response with the next queue state. */
+const exchangeBatch = async (
+  {database, storage, apiClient, signal},
+  state,
+  batch,
+) => {
+  const response = await syncChanges(
+    apiClient,
+    {cursor: state.cursor, changes: batch.changes},
+    signal,
+  );
+  await storePulledPage(
+    database,
+    response.changes,
+    response.serverTime - Date.now(),
+  );
+
+  const listRejections = code =>
+    response.rejected.filter(rejection => rejection.code === code);
+  const futureRecords = listRejections('future_timestamp');
+  if (futureRecords.length > 0) {
+    await requeueRecords(database, futureRecords, response.serverTime);
+  }
+  const isPullComplete = response.cursor === response.lastSequence;
+  if (isPullComplete) {
+    await recomputeStaleData(database);
+  }
+  // Saved last: a crash before this line only repeats the request.
+  const nextState = {
+    ...state,
+    acknowledgedSequence: batch.lastSequence,
+    cursor: response.cursor,
+    rejected: [...state.rejected, ...listRejections('invalid_record')],
+    hasCompletedPull: state.hasCompletedPull || isPullComplete,
+  };
+  await saveQueueState(storage, nextState);
+  return {response, nextState, isPullComplete};
+};
+
+const exchangeAllBatches = async (
+  connection,
+  {batchSize = DEFAULT_BATCH_SIZE, onResponse} = {},
+) => {
+  const {database} = connection;
+  let state = await loadQueueState(connection);
+  if (state.rejected.length > 0) {
+    await requeueRecords(database, state.rejected);
+    state = {...state, rejected: []};
+  }
+  let batch = await readPendingBatch(
+    database,
+    state.acknowledgedSequence,
+    batchSize,
+  );
+  let isComplete = false;
+  while (!isComplete) {
+    const {response, nextState, isPullComplete} = await exchangeBatch(
+      connection,
+      state,
+      batch,
+    );
+    onResponse?.(response);
+    state = nextState;
+    batch = await readPendingBatch(
+      database,
+      state.acknowledgedSequence,
+      batchSize,
+    );
+    isComplete =
+      isPullComplete && batch.lastSequence === state.acknowledgedSequence;
+  }
+};
+
+/**
+ * Pushes and pulls until neither side has more. `connection` is `{database, storage, apiClient,
+ * signal}`; abort `signal` at sign-out, so that no batch is sent with the next account's token.
+ */
+export const syncDatabase = async (connection, options) => {
+  try {
+    await exchangeAllBatches(connection, options);
+  } catch (error) {
+    if (error.code !== 'cursor_ahead') {
+      throw error;
+    }
+    // The server was restored from a backup: send everything again and pull from the start.
+    const {database, storage} = connection;
+    await requeueRecords(database, await listAllRecordKeys(database));
+    await saveQueueState(storage, {
+      ...(await loadQueueState(connection)),
+      cursor: 0,
+    });
+    await exchangeAllBatches(connection, options);
+  }
+};
+
+export const getQueueStatus = async connection => {
+  const {acknowledgedSequence, rejected, hasCompletedPull} =
+    await loadQueueState(connection);
+  const pendingCount = await countPendingRecords(
+    connection.database,
+    acknowledgedSequence,
+  );
+  return {pendingChangeCount: pendingCount + rejected.length, hasCompletedPull};
+};
