@@ -4,8 +4,32 @@ import path from 'node:path';
 const CONTENT_DIRECTORY = path.resolve(__dirname, '../../content');
 
 export const COLUMNS = {
-  zh: ['id', 'headword', 'traditional', 'pinyin', 'hsk_v3_level', 'hsk_v2_level', 'part_of_speech', 'meaning_mn', 'example', 'example_pinyin', 'example_mn', 'example_alternatives'],
-  en: ['id', 'headword', 'part_of_speech', 'level', 'ipa', 'variant_forms', 'meaning_mn', 'example', 'example_mn', 'example_alternatives'],
+  zh: [
+    'id',
+    'headword',
+    'traditional',
+    'pinyin',
+    'hsk_v3_level',
+    'hsk_v2_level',
+    'part_of_speech',
+    'meaning_mn',
+    'example',
+    'example_pinyin',
+    'example_mn',
+    'example_alternatives',
+  ],
+  en: [
+    'id',
+    'headword',
+    'part_of_speech',
+    'level',
+    'ipa',
+    'variant_forms',
+    'meaning_mn',
+    'example',
+    'example_mn',
+    'example_alternatives',
+  ],
 };
 
 /** Splits a `|`-separated field. */
@@ -25,9 +49,14 @@ export const parseContentFile = (text, {lang, fileName}) => {
     const location = `${fileName}:${index + 2}`;
     const fields = line.split('\t');
     if (fields.length > columns.length) {
-      throw new Error(`${location}: expected ${columns.length} fields; got ${fields.length}`);
+      throw new Error(
+        `${location}: expected ${columns.length} fields; got ${fields.length}`,
+      );
     }
-    const values = columns.map((column, columnIndex) => [column, (fields[columnIndex] ?? '').trim()]);
+    const values = columns.map((column, columnIndex) => [
+      column,
+      (fields[columnIndex] ?? '').trim(),
+    ]);
     return [{...Object.fromEntries(values), lang, location}];
   });
 };
@@ -38,8 +67,11 @@ export const readContentRows = lang =>
     .filter(name => name.endsWith('.tsv'))
     .sort()
     .flatMap(name =>
-      parseContentFile(readFileSync(path.join(CONTENT_DIRECTORY, lang, name), 'utf8'), {
-        lang,
-        fileName: `content/${lang}/${name}`,
-      }),
+      parseContentFile(
+        readFileSync(path.join(CONTENT_DIRECTORY, lang, name), 'utf8'),
+        {
+          lang,
+          fileName: `content/${lang}/${name}`,
+        },
+      ),
     );

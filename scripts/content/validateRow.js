@@ -3,21 +3,31 @@ import {PART_OF_SPEECH_LABELS} from '../../src/domain/partsOfSpeech';
 import {splitTiles} from '../../src/domain/sentenceTiles';
 import {COLUMNS, splitList} from './readContent';
 
-const OPTIONAL_COLUMNS = ['hsk_v3_level', 'hsk_v2_level', 'variant_forms', 'example_alternatives'];
+const OPTIONAL_COLUMNS = [
+  'hsk_v3_level',
+  'hsk_v2_level',
+  'variant_forms',
+  'example_alternatives',
+];
 const MIN_TILE_COUNT = 3;
 const MAX_TILE_COUNT = 12;
 const MAX_GLOSS_COUNT = 3;
 const MAX_MEANING_LENGTH = 60;
-const MIXED_SCRIPT_WORD = /\p{L}*(?:\p{sc=Cyrillic}\p{sc=Latin}|\p{sc=Latin}\p{sc=Cyrillic})\p{L}*/u;
+const MIXED_SCRIPT_WORD =
+  /\p{L}*(?:\p{sc=Cyrillic}\p{sc=Latin}|\p{sc=Latin}\p{sc=Cyrillic})\p{L}*/u;
 const NON_MONGOLIAN_CYRILLIC = /(?![а-яёөү])\p{sc=Cyrillic}/iu;
 
 const countHanCharacters = text => text.match(/\p{sc=Han}/gu)?.length ?? 0;
-const listLowerCaseTiles = text => splitTiles(text).map(tile => tile.toLowerCase());
+const listLowerCaseTiles = text =>
+  splitTiles(text).map(tile => tile.toLowerCase());
 const getTileSignature = text => listLowerCaseTiles(text).sort().join(' ');
 
 function* validateMongolian(row) {
   for (const column of ['meaning_mn', 'example_mn']) {
-    const [fault] = MIXED_SCRIPT_WORD.exec(row[column]) ?? NON_MONGOLIAN_CYRILLIC.exec(row[column]) ?? [];
+    const [fault] =
+      MIXED_SCRIPT_WORD.exec(row[column]) ??
+      NON_MONGOLIAN_CYRILLIC.exec(row[column]) ??
+      [];
     if (fault) {
       yield `${column} has a look-alike letter in "${fault}"`;
     }
@@ -25,7 +35,9 @@ function* validateMongolian(row) {
       yield `${column} must be in Cyrillic`;
     }
   }
-  const glossCount = row.meaning_mn.replace(/\(.*?\)/g, '').split(/[,;]/).length;
+  const glossCount = row.meaning_mn
+    .replace(/\(.*?\)/g, '')
+    .split(/[,;]/).length;
   if (glossCount > MAX_GLOSS_COUNT) {
     yield `meaning_mn must have at most ${MAX_GLOSS_COUNT} glosses; got ${glossCount}`;
   }
@@ -39,11 +51,19 @@ function* validateExample(row) {
   if (tileCount < MIN_TILE_COUNT || tileCount > MAX_TILE_COUNT) {
     yield `example must have ${MIN_TILE_COUNT}-${MAX_TILE_COUNT} tokens; got ${tileCount}`;
   }
-  if (splitTiles(row.example).some(tile => !tile || /[，。！？、；：]/.test(tile))) {
+  if (
+    splitTiles(row.example).some(tile => !tile || /[，。！？、；：]/.test(tile))
+  ) {
     yield 'example punctuation must end a token and be followed by one space';
   }
-  const text = row.lang === 'zh' ? row.example.replaceAll(' ', '') : row.example;
-  if (findHeadwordRanges(text, {...row, variantForms: splitList(row.variant_forms)}).length === 0) {
+  const text =
+    row.lang === 'zh' ? row.example.replaceAll(' ', '') : row.example;
+  if (
+    findHeadwordRanges(text, {
+      ...row,
+      variantForms: splitList(row.variant_forms),
+    }).length === 0
+  ) {
     yield `example does not contain the headword "${row.headword}"`;
   }
   for (const alternative of splitList(row.example_alternatives)) {
@@ -77,7 +97,9 @@ function* validateEnglish(row) {
 
 /** Yields a message for each rule that one content row breaks. */
 export function* validateRow(row) {
-  const missingColumns = COLUMNS[row.lang].filter(column => !row[column] && !OPTIONAL_COLUMNS.includes(column));
+  const missingColumns = COLUMNS[row.lang].filter(
+    column => !row[column] && !OPTIONAL_COLUMNS.includes(column),
+  );
   if (missingColumns.length > 0) {
     yield `required field is empty: ${missingColumns.join(', ')}`;
     return;

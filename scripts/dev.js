@@ -1,0 +1,45 @@
+// Starts the API, the worker, the stand-in app and Expo. When one exits, the others stop.
+import concurrently from 'concurrently';
+import {DEFAULT_BUNDLER_PORT, getPorts} from '../dev/ports';
+
+const ports = getPorts(process.env.DEV_PORT ?? DEFAULT_BUNDLER_PORT);
+
+const createServerCommand = (name, command) => ({
+  name,
+  command: `poetry run ${command}`,
+  cwd: 'server',
+});
+
+console.log(`
+  App in a browser  http://localhost:${ports.bundler}
+  Sign-in codes     http://localhost:${ports.standIn}
+  API               http://localhost:${ports.api}
+`);
+
+const {result} = concurrently(
+  [
+    createServerCommand(
+      'api',
+      `uvicorn dev.main:app --host 0.0.0.0 --port ${ports.api} --reload --reload-dir app --reload-dir dev`,
+    ),
+    createServerCommand(
+      'worker',
+      'celery --quiet --app dev.main:worker worker --beat --pool threads --concurrency 2',
+    ),
+    createServerCommand(
+      'stand-in',
+      `uvicorn dev.stand_in.main:app --host 0.0.0.0 --port ${ports.standIn} --log-level warning`,
+    ),
+    // Raw mode gives Expo the terminal, for its QR code and key commands.
+    {
+      name: 'expo',
+      command: `expo start dev --port ${ports.bundler}`,
+      raw: true,
+    },
+  ],
+  {killOthersOn: ['success', 'failure'], prefixColors: 'auto'},
+);
+
+result.catch(() => {
+  process.exitCode = 1;
+});
