@@ -1,0 +1,50 @@
+const path = require('node:path');
+const {version} = require('./package.json');
+
+const BRAND_COLOR = '#39B8FF';
+const APPLICATION_ID = 'mn.toti.app';
+
+// `projectRoot` is this directory, or dev/ when its config re-exports this one.
+module.exports = ({projectRoot}) => {
+  const getImagePath = name =>
+    path.relative(projectRoot, path.join(__dirname, 'assets/generated', name));
+  return {
+    name: 'Тоть',
+    slug: 'toti',
+    scheme: 'toti',
+    version,
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: getImagePath('icon.png'),
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: {usesNonExemptEncryption: false},
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: getImagePath('adaptive-icon.png'),
+        backgroundColor: BRAND_COLOR,
+      },
+    },
+    plugins: [
+      [
+        'expo-audio',
+        {
+          microphonePermission: false,
+          recordAudioAndroid: false,
+          enableBackgroundPlayback: false,
+        },
+      ],
+      ['expo-secure-store', {faceIDPermission: false}],
+      [
+        'expo-splash-screen',
+        {
+          image: getImagePath('splash.png'),
+          imageWidth: 140,
+          backgroundColor: BRAND_COLOR,
+        },
+      ],
+    ],
+  };
+};

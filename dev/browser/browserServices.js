@@ -1,0 +1,15 @@
+import {createAccountDatabases} from '../../src/services/accountDatabase';
+import {createAudioService} from '../../src/services/audio/audioService';
+import {clipPlayer} from '../../src/services/audio/clipPlayer';
+import {installDictionary} from './dictionaryFile';
+import {browserVoice} from './systemVoice';
+import {sharing} from './sharing';
+import {tokenStorage} from './tokenStorage';
+
+/** Creates stand-ins for the device services that do not work in a browser. */
+export const createBrowserServices = () => ({
+  accountDatabases: createAccountDatabases(installDictionary),
+  audio: createAudioService({systemVoice: browserVoice, clipPlayer}),
+  sharing,
+  tokenStorage,
+});

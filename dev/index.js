@@ -1,0 +1,18 @@
+import 'react-native-get-random-values';
+import {registerRootComponent} from 'expo';
+import {Platform} from 'react-native';
+import App from '../App';
+import {createDeviceServices} from '../src/services/deviceServices';
+import {createSessionApiClient} from '../src/services/session';
+import {API_URL} from './addresses';
+import {createBrowserServices} from './browser/browserServices';
+
+const services = {
+  apiClient: createSessionApiClient(API_URL),
+  ...createDeviceServices(),
+  ...(Platform.OS === 'web' && createBrowserServices()),
+};
+
+const DevelopmentApp = () => <App services={services} />;
+
+registerRootComponent(DevelopmentApp);

@@ -1,0 +1,44 @@
+import {useMutation} from '@tanstack/react-query';
+import {Platform} from 'react-native';
+import {useServices} from '../services/ServicesContext';
+import Dialog from './Dialog';
+import IconButton from './IconButton';
+import strings from './strings';
+
+/** Calls `playAudio(audioService)`, and explains a failure. */
+const AudioButton = ({
+  playAudio,
+  label = strings.listen,
+  background = 'surfaceVariant',
+  ...props
+}) => {
+  const {audio} = useServices();
+  const playback = useMutation({mutationFn: () => playAudio(audio)});
+  const missingVoiceTitle = strings.missingVoiceTitles[playback.error?.code];
+  return (
+    <>
+      <IconButton
+        icon="volume-high"
+        label={label}
+        color={playback.isPending ? 'onPrimary' : 'primary'}
+        background={playback.isPending ? 'primary' : background}
+        onPress={() => playback.mutate()}
+        {...props}
+      />
+      {playback.isError && (
+        <Dialog
+          title={missingVoiceTitle ?? strings.playbackFailed}
+          message={
+            missingVoiceTitle
+              ? Platform.select(strings.voiceInstructions)
+              : strings.playbackFailedHint
+          }
+          dismissLabel={strings.acknowledge}
+          onDismiss={playback.reset}
+        />
+      )}
+    </>
+  );
+};
+
+export default AudioButton;

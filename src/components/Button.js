@@ -1,0 +1,79 @@
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {CONTROL_HEIGHT, MIN_TARGET_SIZE, RADIUS, useColors} from '../theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const VARIANTS = {
+  primary: {background: 'primary', foreground: 'onPrimary'},
+  success: {background: 'success', foreground: 'onPrimary'},
+  danger: {background: 'error', foreground: 'onPrimary'},
+  outlined: {background: 'surface', foreground: 'text', border: 'outline'},
+  onBrand: {background: 'white', foreground: 'onAccent'},
+  onBrandOutlined: {foreground: 'onAccent', border: 'white'},
+  text: {foreground: 'primary'},
+};
+
+const getColorNames = (variant, isDisabled) =>
+  isDisabled
+    ? {
+        background: variant === 'text' ? undefined : 'outline',
+        foreground: 'muted',
+      }
+    : VARIANTS[variant];
+
+const Button = ({
+  label,
+  variant = 'primary',
+  icon,
+  isLoading = false,
+  disabled = false,
+  style,
+  ...props
+}) => {
+  const colors = useColors();
+  const {background, foreground, border} = getColorNames(variant, disabled);
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      style={[
+        styles.button,
+        variant === 'text' && styles.textButton,
+        border && styles.bordered,
+        {backgroundColor: colors[background], borderColor: colors[border]},
+        style,
+      ]}
+      {...props}>
+      {isLoading && <ActivityIndicator color={colors[foreground]} />}
+      {icon && !isLoading && <Icon name={icon} color={foreground} />}
+      <Text
+        variant="label"
+        size={variant === 'text' ? 16 : 17}
+        color={foreground}
+        align="center"
+        style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    borderRadius: RADIUS.button,
+    flexDirection: 'row',
+    gap: 8,
+    justifyContent: 'center',
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+  },
+  textButton: {minHeight: MIN_TARGET_SIZE},
+  bordered: {borderWidth: 2},
+  label: {flexShrink: 1},
+});
+
+export default Button;

@@ -1,0 +1,77 @@
+import {StyleSheet, View} from 'react-native';
+import {createBrandCorners, GAP, RADIUS, useColors} from '../theme';
+import Card from './Card';
+import Icon from './Icon';
+import Text from './Text';
+
+/** One choice of a radio group. Its badge shows `icon` or `badgeLabel`. */
+const OptionCard = ({
+  icon,
+  badgeLabel,
+  title,
+  description,
+  sample,
+  isSelected,
+  onPress,
+}) => {
+  const colors = useColors();
+  const badgeColor = isSelected ? 'onAccent' : 'text';
+  return (
+    <Card
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[
+        styles.card,
+        {borderColor: isSelected ? colors.primary : colors.surface},
+      ]}>
+      <View
+        style={[
+          styles.badge,
+          {backgroundColor: isSelected ? colors.yellow : colors.surfaceVariant},
+        ]}>
+        {icon ? (
+          <Icon name={icon} color={badgeColor} size={28} />
+        ) : (
+          <Text variant="label" color={badgeColor}>
+            {badgeLabel}
+          </Text>
+        )}
+      </View>
+      <View style={styles.labels}>
+        <Text variant="label" color="text">
+          {title}
+        </Text>
+        {description && <Text variant="caption">{description}</Text>}
+      </View>
+      {sample && (
+        <Text size={17} color="muted">
+          {sample}
+        </Text>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    ...createBrandCorners(RADIUS.card),
+    alignItems: 'center',
+    borderWidth: 2,
+    flexDirection: 'row',
+    gap: GAP,
+    minHeight: 66,
+    padding: 0,
+    paddingRight: 16,
+  },
+  badge: {
+    ...createBrandCorners(RADIUS.card - 2),
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    minWidth: 72,
+  },
+  labels: {flex: 1, paddingVertical: 8},
+});
+
+export default OptionCard;

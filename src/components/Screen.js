@@ -1,0 +1,66 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {GAP, PAGE_MARGIN, useColors} from '../theme';
+
+/**
+ * The frame of a screen: safe areas, page margins, a fixed `header`, and a `footer` that stays above
+ * the keyboard. Pass `isScrollable={false}` when `children` holds its own list or fills the screen.
+ */
+const Screen = ({
+  header,
+  footer,
+  isScrollable = true,
+  contentStyle,
+  children,
+}) => {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, {backgroundColor: colors.background}]}>
+      <View
+        style={[
+          styles.fill,
+          {paddingTop: insets.top},
+          !isAboveTabBar && {paddingBottom: insets.bottom},
+        ]}>
+        {header}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, contentStyle]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, styles.content, contentStyle]}>
+            {children}
+          </View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  content: {
+    flexGrow: 1,
+    gap: GAP,
+    paddingBottom: GAP,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: 4,
+  },
+  footer: {
+    gap: 4,
+    paddingBottom: 16,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: 4,
+  },
+});
+
+export default Screen;

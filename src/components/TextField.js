@@ -1,0 +1,106 @@
+import {useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {CONTROL_HEIGHT, FONTS, RADIUS, useColors} from '../theme';
+import Icon from './Icon';
+import Text from './Text';
+
+/**
+ * A pill input with its `label` above and its `error` or `hint` below. `children` is a control
+ * inside its right end. Other props go to the TextInput.
+ */
+const TextField = ({
+  label,
+  isLabelHidden = false,
+  icon,
+  error,
+  hint,
+  background = 'surface',
+  onBlur,
+  style,
+  children,
+  ...props
+}) => {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = error
+    ? colors.error
+    : colors[isFocused ? 'brand' : 'outline'];
+  const note = error || hint;
+  return (
+    <View style={styles.container}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="captionBold" size={14} style={styles.note}>
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.field,
+          props.multiline && styles.multilineField,
+          {backgroundColor: colors[background], borderColor},
+        ]}>
+        {icon && <Icon name={icon} color="muted" />}
+        <TextInput
+          aria-label={label}
+          placeholder={isLabelHidden ? label : undefined}
+          placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={1.6}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          style={[
+            styles.input,
+            props.multiline && styles.multilineInput,
+            {color: colors.heading},
+            style,
+          ]}
+          {...props}
+        />
+        {children}
+      </View>
+      {note ? (
+        <Text
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+          variant="caption"
+          color={error ? 'error' : 'muted'}
+          style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {gap: 4},
+  field: {
+    alignItems: 'center',
+    borderRadius: CONTROL_HEIGHT / 2,
+    borderWidth: 2,
+    flexDirection: 'row',
+    gap: 8,
+    paddingLeft: 16,
+  },
+  multilineField: {borderRadius: RADIUS.card},
+  input: {
+    flex: 1,
+    fontFamily: FONTS.regular,
+    fontSize: 17,
+    minHeight: CONTROL_HEIGHT - 4,
+    minWidth: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    paddingRight: 16,
+  },
+  multilineInput: {
+    minHeight: 132,
+    paddingVertical: 12,
+    textAlignVertical: 'top',
+  },
+  note: {paddingHorizontal: 16},
+});
+
+export default TextField;

@@ -1,0 +1,34 @@
+import {StyleSheet} from 'react-native';
+import {Snackbar} from 'react-native-paper';
+import {hideToast, useUiStore} from '../store/uiStore';
+import {RADIUS} from '../theme';
+
+const DURATION_MS = 4000;
+// Clears the tab bar and a screen's primary button.
+const BOTTOM_OFFSET = 88;
+
+/** Renders the message of `showToast`. */
+const Toast = () => {
+  const toast = useUiStore(state => state.toast);
+  return (
+    toast && (
+      <Snackbar
+        key={toast.message}
+        visible
+        action={toast.action}
+        duration={DURATION_MS}
+        onDismiss={hideToast}
+        style={styles.snackbar}
+        wrapperStyle={styles.wrapper}>
+        {toast.message}
+      </Snackbar>
+    )
+  );
+};
+
+const styles = StyleSheet.create({
+  wrapper: {bottom: BOTTOM_OFFSET, paddingHorizontal: 12},
+  snackbar: {borderRadius: RADIUS.button},
+});
+
+export default Toast;

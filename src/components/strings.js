@@ -1,0 +1,44 @@
+export default {
+  acknowledge: 'Ойлголоо',
+  back: 'Буцах',
+  cancel: 'Болих',
+  close: 'Хаах',
+  listen: 'Дуудлага сонсох',
+  listenToExample: 'Жишээ сонсох',
+  loading: 'Ачаалж байна',
+  missingVoiceTitles: {
+    voice_missing_zh: 'Утсанд хятад хэлний хоолой алга',
+    voice_missing_en: 'Утсанд англи хэлний хоолой алга',
+  },
+  newCardLimit: {
+    goalReachedTitle: 'Өдрийн зорилгодоо хүрлээ',
+    maxGoalMessage:
+      'Нэг өдөрт сурах үгийн дээд хэмжээнд хүрлээ. Маргааш шинэ үгс нээгдэнэ.',
+    levelFinishedTitle: 'Шинэ үг үлдсэнгүй',
+    levelFinishedMessage:
+      'Эндхийн бүх үгийг үзжээ. Өөр түвшин сонгох эсвэл өөрийн үгээ нэмээрэй.',
+    formatRaiseGoal: goal => `Өдөрт ${goal} үг болгох`,
+    formatRaiseGoalMessage: goal =>
+      `Таны зорилго өдөрт ${goal} шинэ үг. Илүү олныг сурахын тулд зорилгоо нэмэх үү?`,
+  },
+  offlineHint: 'Интернэт холболтоо шалгаад дахин оролдоорой.',
+  ownWord: 'Миний үг',
+  playbackFailed: 'Дуу тоглуулж чадсангүй',
+  playbackFailedHint: 'Дуу гаргаж буй өөр апп байвал хаагаад дахин оролдоорой.',
+  progress: 'Явц',
+  retry: 'Дахин оролдох',
+  syncNow: 'Одоо илгээх',
+  // iOS has no Mongolian interface, so its menu names are given in English.
+  voiceInstructions: {
+    ios: 'Утасныхаа Settings › Accessibility › Spoken Content › Voices хэсгээс энэ хэлний хоолойг татаж аваарай. Дараа нь сүлжээгүй үед ч сонсож болно.',
+    default:
+      'Утасныхаа Тохиргоо › Хандалт › Бичвэрийг яриа болгох хэсгээс энэ хэлний хоолойг татаж аваарай. Дараа нь сүлжээгүй үед ч сонсож болно.',
+  },
+  formatDecrease: label => `${label}: хасах`,
+  formatDueTomorrow: count =>
+    count > 0 ? `Маргааш ${count} үг давтана` : 'Маргааш дахин уулзъя',
+  formatIncrease: label => `${label}: нэмэх`,
+  formatPendingChanges: count =>
+    `Илгээгээгүй ${count} өөрчлөлт утсанд хадгалагдсан`,
+  formatStreak: dayCount => `${dayCount} өдөр дараалан`,
+};

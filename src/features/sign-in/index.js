@@ -1,0 +1,2 @@
+export {default as SignInCodeScreen} from './SignInCodeScreen';
+export {default as WelcomeScreen} from './WelcomeScreen';

@@ -1,0 +1,16 @@
+export default {
+  appName: 'Тоть',
+  tagline: 'Хятад, англи үгийг\nэх хэлээрээ цээжил',
+  email: 'И-мэйл хаяг',
+  emailInvalid: 'И-мэйл хаягаа бүтэн, зөв бичээрэй.',
+  requestCode: 'Код авах',
+  codeTitle: 'Кодоо оруулаарай',
+  code: '6 оронтой код',
+  codeHint: 'Код 10 минут хүчинтэй. Ирэхгүй бол спам хавтсаа шалгаарай.',
+  codeIncomplete: 'Кодын 6 оронг бүгдийг нь оруулаарай.',
+  codeSent: 'Энэ хаяг руу код илгээлээ:',
+  codeResent: 'Шинэ код илгээлээ.',
+  signIn: 'Нэвтрэх',
+  resendCode: 'Шинэ код авах',
+  formatResendDelay: seconds => `Шинэ код авах (${seconds} сек)`,
+};

@@ -1,0 +1,80 @@
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import {useEffect} from 'react';
+import ErrorState from '../components/ErrorState';
+import Screen from '../components/Screen';
+import {AccountContext} from '../hooks/useAccount';
+import {useDateChange} from '../hooks/useDateChange';
+import {invalidateLocalQueries} from '../hooks/useLocalQuery';
+import {createSettingsQuery, useSettings} from '../hooks/useSettings';
+import {useServices} from '../services/ServicesContext';
+import {useUiStore} from '../store/uiStore';
+import {startAccountSync} from '../sync/accountSync';
+
+const openAccount = async (
+  userId,
+  {accountDatabases, apiClient},
+  queryClient,
+) => {
+  const database = await accountDatabases.openDatabase(userId);
+  await queryClient.fetchQuery(createSettingsQuery(database));
+  const {requestSync, stopSync} = startAccountSync({
+    database,
+    apiClient,
+    onSettled: () => invalidateLocalQueries(queryClient),
+  });
+  const closeAccount = async () => {
+    await stopSync();
+    await database.closeAsync();
+  };
+  return {database, requestSync, closeAccount};
+};
+
+const ThemeSettingObserver = () => {
+  const {theme} = useSettings();
+  useEffect(() => {
+    useUiStore.setState({themePreference: theme});
+  }, [theme]);
+  return null;
+};
+
+/** Opens the account's database and keeps it in sync while `children` are mounted. */
+const AccountProvider = ({userId, children}) => {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const {
+    data: account,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['openAccount'],
+    queryFn: () => openAccount(userId, services, queryClient),
+    staleTime: 'static',
+  });
+
+  useEffect(() => account?.closeAccount, [account]);
+  useEffect(() => {
+    if (error) {
+      SplashScreen.hide();
+    }
+  }, [error]);
+  useDateChange(() => invalidateLocalQueries(queryClient));
+
+  if (!account) {
+    return (
+      <Screen>
+        {error && (
+          <ErrorState error={{code: 'storage_unavailable'}} onRetry={refetch} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <AccountContext value={account}>
+      <ThemeSettingObserver />
+      {children}
+    </AccountContext>
+  );
+};
+
+export default AccountProvider;

@@ -1,0 +1,26 @@
+import {HomeScreen} from '../features/home';
+import {OnboardingScreen} from '../features/onboarding';
+import {ProfileScreen} from '../features/profile';
+import {ReviewScreen} from '../features/review';
+import {SignInCodeScreen, WelcomeScreen} from '../features/sign-in';
+import {ROUTES} from './routes';
+
+// Components by route name. The first of each map is its initial screen.
+
+export const SIGNED_OUT_SCREENS = {
+  [ROUTES.welcome]: WelcomeScreen,
+  [ROUTES.signInCode]: SignInCodeScreen,
+};
+
+export const ONBOARDING_SCREENS = {
+  [ROUTES.onboarding]: OnboardingScreen,
+};
+
+export const TAB_SCREENS = {
+  [ROUTES.home]: HomeScreen,
+  [ROUTES.profile]: ProfileScreen,
+};
+
+export const STACK_SCREENS = {
+  [ROUTES.review]: ReviewScreen,
+};
