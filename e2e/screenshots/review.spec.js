@@ -1,0 +1,92 @@
+import {findEntryId} from '../../test/database';
+import {API_URL} from '../support/addresses';
+import {
+  expect,
+  getButton,
+  getLabel,
+  getText,
+  gradeCards,
+  openApp,
+  pressButton,
+  requestCode,
+  test,
+} from '../support/app';
+import {createLearner, createUniqueName} from '../support/devices';
+import {captureScreen} from '../support/screenshots';
+
+test('sign-in and onboarding', async ({page}) => {
+  await page.goto('/');
+  await expect(getButton(page, 'Код авах')).toBeVisible();
+  await captureScreen(page, 'sign-in/welcome');
+  const code = await requestCode(page, `${createUniqueName()}@example.com`);
+  await getLabel(page, '6 оронтой код').fill('000000');
+  await captureScreen(page, 'sign-in/wrong-code');
+  await getLabel(page, '6 оронтой код').fill(code);
+
+  await page.getByRole('radio', {name: /Хоёуланг нь/}).click();
+  for (const step of ['targets', 'zh-level', 'en-level', 'goal', 'reminder']) {
+    await captureScreen(page, `onboarding/${step}`);
+    await pressButton(page, 'Үргэлжлүүлэх');
+  }
+  await page.route(`${API_URL}/account`, route => route.abort());
+  await pressButton(page, 'Суралцаж эхлэх');
+  await captureScreen(page, 'onboarding/username-offline');
+});
+
+test('restore on a new phone', async ({page}) => {
+  const heldRoute = new Promise(resolve =>
+    page.route(`${API_URL}/sync`, resolve),
+  );
+  await openApp(page, await createLearner());
+  await expect(getText(page, 'Ахицыг тань татаж байна')).toBeVisible();
+  await captureScreen(page, 'sign-in/restore');
+  await (await heldRoute).abort();
+  await captureScreen(page, 'sign-in/restore-offline');
+});
+
+test('Home and review', async ({page, context}) => {
+  const learner = await createLearner({
+    settings: {targets: ['zh', 'en'], enLevel: 'B2', dailyGoal: 5},
+  });
+  await learner.gradeCard(await findEntryId(learner.database, '苹果'), {
+    daysAgo: 3,
+  });
+  await learner.gradeCard(await findEntryId(learner.database, '花'), {
+    daysAgo: 2,
+  });
+  await learner.gradeCard(
+    await findEntryId(learner.database, 'responsibility'),
+    {daysAgo: 1},
+  );
+  await learner.syncDatabase();
+  await openApp(page, learner);
+  await expect(getButton(page, 'Давтаж эхлэх')).toBeVisible();
+  await captureScreen(page, 'home/due');
+
+  await pressButton(page, 'Давтаж эхлэх');
+  await captureScreen(page, 'review/question');
+  for (const name of ['answer', 'two-senses']) {
+    await pressButton(page, 'Хариуг харах');
+    await captureScreen(page, `review/${name}`);
+    await pressButton(page, /^Дахин/);
+  }
+  await pressButton(page, 'Хариуг харах');
+  await captureScreen(page, 'review/english');
+  await pressButton(page, 'Дуудлага сонсох');
+  await captureScreen(page, 'review/no-voice');
+  await pressButton(page, 'Ойлголоо');
+  await pressButton(page, 'Картын үйлдлүүд');
+  await captureScreen(page, 'review/actions');
+  await pressButton(page, /^Түр зогсоох/);
+
+  await context.setOffline(true);
+  await gradeCards(page, 7);
+  await captureScreen(page, 'review/summary');
+  await pressButton(page, 'Алдсан 2 үгээ харах');
+  await captureScreen(page, 'review/missed-words');
+  await pressButton(page, 'Хаах');
+  await pressButton(page, 'Дуусгах');
+  await captureScreen(page, 'home/caught-up-unsynced');
+  await pressButton(page, 'Шинэ үг сурах');
+  await captureScreen(page, 'home/raise-goal');
+});

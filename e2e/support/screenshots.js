@@ -1,0 +1,20 @@
+const VIEWPORTS = [
+  {width: 320, height: 568},
+  {width: 390, height: 844},
+];
+const ANIMATION_DURATION_MS = 500;
+
+/** Saves the current screen, dark and light at both sizes, as screenshots/<name>.<variant>.png. */
+export const captureScreen = async (page, name) => {
+  await page.mouse.move(0, 0);
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({colorScheme});
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({
+        path: `screenshots/${name}.${viewport.width}-${colorScheme}.png`,
+      });
+    }
+  }
+};

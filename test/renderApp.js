@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import App from '../App';
+import {ApiError, OFFLINE_ERROR_CODE} from '../src/services/api/client';
+import {useSessionStore} from '../src/store/sessionStore';
+import {loadQueueState, saveQueueState} from '../src/sync/queueState';
+import {createTestDatabase} from './database';
+
+export const TEST_USER = {
+  id: 'test-user',
+  authId: 'learner@example.com',
+  username: 'toti_12345',
+  leagueTier: 1,
+  premiumUntil: null,
+};
+
+const rejectAsOffline = () =>
+  Promise.reject(new ApiError(OFFLINE_ERROR_CODE, 'no server in this test'));
+
+const createTestServices = database => ({
+  accountDatabases: {openDatabase: async () => database},
+  apiClient: Object.fromEntries(
+    ['get', 'post', 'put', 'patch', 'delete'].map(method => [
+      method,
+      jest.fn(rejectAsOffline),
+    ]),
+  ),
+  audio: {
+    playWord: jest.fn(),
+    playSentence: jest.fn(),
+    playClips: jest.fn(),
+    stopPlayback: jest.fn(),
+  },
+  sharing: {
+    shareTextFile: jest.fn(async () => {}),
+    shareView: jest.fn(async () => {}),
+  },
+  tokenStorage: {getToken: async () => null, saveToken: jest.fn()},
+});
+
+/** Renders the whole app offline, on real SQLite. A null `user` starts it signed out. */
+export const renderApp = async ({
+  user = TEST_USER,
+  database: givenDatabase,
+  services: overrides,
+} = {}) => {
+  const database = givenDatabase ?? (await createTestDatabase());
+  const services = {...createTestServices(database), ...overrides};
+  await AsyncStorage.clear();
+  const queueState = await loadQueueState({database, storage: AsyncStorage});
+  await saveQueueState(AsyncStorage, {...queueState, hasCompletedPull: true});
+  useSessionStore.setState({
+    ...useSessionStore.getInitialState(),
+    user,
+    token: user && 'test-token',
+  });
+  render(<App services={services} />);
+  return {database, services};
+};
+
+export const pressButton = async name =>
+  fireEvent.press(await screen.findByRole('button', {name}));

@@ -1,0 +1,16 @@
+import {timeoutManager} from '@tanstack/react-query';
+import {configure} from '@testing-library/react-native';
+
+configure({asyncUtilTimeout: 30000});
+
+// react-query's five-minute garbage collection timers must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => {
+    const timer = setTimeout(callback, delayMs);
+    timer.unref?.();
+    return timer;
+  },
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: timer => clearInterval(timer),
+});
