@@ -4,6 +4,7 @@ from pydantic.alias_generators import to_camel
 from app.auth.router import router as auth_router
 from app.errors import ErrorResponse
 from app.health import router as health_router
+from app.speech.router import router as speech_router
 from app.sync.router import router as sync_router
 from app.users.router import router as users_router
 
@@ -13,5 +14,6 @@ api_router = APIRouter(
 )
 api_router.include_router(auth_router)
 api_router.include_router(health_router)
+api_router.include_router(speech_router)
 api_router.include_router(sync_router)
 api_router.include_router(users_router)
