@@ -77,5 +77,9 @@ const CREATE_STUDY_TABLES = `
   );
   INSERT INTO syncMetadata VALUES (lower(hex(randomblob(16))), 0, 0);`;
 
+const CREATE_WORD_INDEXES = `
+  CREATE INDEX wordsByCreatedAt ON words (createdAt) WHERE NOT deleted;
+  CREATE INDEX wordsByHeadword ON words (lang, headword COLLATE NOCASE) WHERE NOT deleted;`;
+
 /** Append only: `PRAGMA user_version` counts the migrations that a database has had. */
-export const MIGRATIONS = [CREATE_STUDY_TABLES];
+export const MIGRATIONS = [CREATE_STUDY_TABLES, CREATE_WORD_INDEXES];

@@ -78,6 +78,16 @@ export const writeRecords = async (database, recordType, records) => {
   );
 };
 
+/** Marks the live records among `ids` as deleted. */
+export const deleteRecords = async (database, recordType, ids) => {
+  const records = await listRecords(database, recordType, ids);
+  await writeRecords(
+    database,
+    recordType,
+    records.map(record => ({...record, deleted: true})),
+  );
+};
+
 /** Stores records from the server, except where the local row would win there. */
 export const mergeRemoteRecords = (database, recordType, records) => {
   const statement = buildUpsert(recordType, {

@@ -3,13 +3,13 @@ import {NEW_CARD_SCHEDULE} from '../domain/scheduling';
 import {listEntries} from './dictionary';
 import {listRecords} from './records';
 
-const convertEntry = entry => ({
+export const convertEntry = entry => ({
   ...entry,
   reading: entry.pinyin ?? entry.ipa,
   isOwnWord: false,
 });
 
-const convertWord = word => ({
+export const convertWord = word => ({
   ...word,
   levels: {},
   senses: [{meaningMn: word.meaningMn}],

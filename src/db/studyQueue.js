@@ -1,4 +1,5 @@
-// Chooses the cards to study. `deck` is `{groupId}`, `{lang, level}`, or undefined for all decks.
+// Chooses the cards to study. `deck` is `{groupId}`, `{lang, level}`, `{isOwnWords: true}`, or
+// undefined for all decks.
 import {getLocalDate, getStartOfDay, getStartOfNextDay} from '../domain/dates';
 import {getSelectedLevel, getSyllabus, LEVELS} from '../domain/levels';
 import {interleaveLists} from '../domain/lists';
@@ -24,6 +25,9 @@ const buildDeckFilter = (deck, settings) => {
       condition: `EXISTS (SELECT 1 FROM ${LIVE_LINKS} AND links.id = $groupId || ':' || cards.id)`,
       parameters: {$groupId: deck.groupId},
     };
+  }
+  if (deck?.isOwnWords) {
+    return {condition: matchOwnWord('cards.id'), parameters: {}};
   }
   if (deck) {
     return {
@@ -91,6 +95,16 @@ const listNewSavedCardIds = async (database, {groupId = null, limit}) => {
   return rows.map(row => row.cardId);
 };
 
+const listNewOwnWordIds = async (database, limit) => {
+  const rows = await database.getAllAsync(
+    `SELECT id FROM words
+     WHERE NOT deleted AND ${matchUnstarted('words.id')} AND ${matchUnsuspended('words.id')}
+     ORDER BY createdAt LIMIT ?`,
+    [limit],
+  );
+  return rows.map(row => row.id);
+};
+
 /** Lists unstarted entries by level and then by id, which is frequency order. */
 const listNewLevelCardIds = async (
   database,
@@ -115,6 +129,9 @@ export const listNewCardIds = async (database, {settings, deck, now}) => {
   }
   if (deck?.groupId) {
     return listNewSavedCardIds(database, {groupId: deck.groupId, limit});
+  }
+  if (deck?.isOwnWords) {
+    return listNewOwnWordIds(database, limit);
   }
   if (deck) {
     const syllabus = getSyllabus(deck.lang, settings);

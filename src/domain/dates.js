@@ -26,6 +26,12 @@ export const getStartOfNextDay = time =>
 export const addDays = (localDate, dayCount) =>
   dayjs.utc(localDate).add(dayCount, 'day').format(DATE_FORMAT);
 
+/** Counts the local dates from `startTime` to `endTime`: 0 on the same date. */
+export const countCalendarDays = (startTime, endTime) =>
+  dayjs
+    .utc(getLocalDate(endTime))
+    .diff(dayjs.utc(getLocalDate(startTime)), 'day');
+
 /** Lists the dates from Monday to Sunday of the week that holds `localDate`. */
 export const listWeekDates = localDate => {
   const daysSinceMonday =
