@@ -1,8 +1,10 @@
+import {DictionaryScreen} from '../features/dictionary';
 import {HomeScreen} from '../features/home';
 import {OnboardingScreen} from '../features/onboarding';
 import {ProfileScreen} from '../features/profile';
 import {ReviewScreen} from '../features/review';
 import {SignInCodeScreen, WelcomeScreen} from '../features/sign-in';
+import {WordDetailScreen} from '../features/word-detail';
 import {ROUTES} from './routes';
 
 // Components by route name. The first of each map is its initial screen.
@@ -18,9 +20,11 @@ export const ONBOARDING_SCREENS = {
 
 export const TAB_SCREENS = {
   [ROUTES.home]: HomeScreen,
+  [ROUTES.dictionary]: DictionaryScreen,
   [ROUTES.profile]: ProfileScreen,
 };
 
 export const STACK_SCREENS = {
   [ROUTES.review]: ReviewScreen,
+  [ROUTES.wordDetail]: WordDetailScreen,
 };

@@ -1,0 +1,27 @@
+export default {
+  addToGroup: 'Бүлэгт нэмэх',
+  cardStates: {
+    new: 'Шинэ',
+    learning: 'Сурч буй',
+    review: 'Тогтоосон',
+    suspended: 'Зогсоосон',
+  },
+  create: 'Үүсгэх',
+  delete: 'Устгах',
+  deleteWord: 'Үгийг устгах',
+  deleteWordMessage:
+    'Энэ үг бүх бүлэг, давталтаас хасагдана. Буцааж сэргээх боломжгүй.',
+  done: 'Болсон',
+  editWord: 'Үгийг засах',
+  groupName: 'Бүлгийн нэр',
+  groupNamePlaceholder: 'Жишээ нь: Аялал',
+  languages: {zh: 'Хятад', en: 'Англи'},
+  newGroup: 'Шинэ бүлэг',
+  noGroups: 'Үгсээ сэдэв, хичээлээр нь цуглуулах анхны бүлгээ үүсгээрэй.',
+  save: 'Хадгалах',
+  suspend: 'Түр зогсоох',
+  suspendHint: 'Сэргээх хүртэл давталтад орохгүй',
+  unsuspend: 'Давталтад сэргээх',
+  wordDeleted: 'Энэ үг устгагдсан байна',
+  formatDeleteTitle: name => `«${name}» үгийг устгах уу?`,
+};

@@ -1,0 +1,95 @@
+import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
+import ChipRow from '../../components/ChipRow';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import TextField from '../../components/TextField';
+import LanguageToggle from '../../components/words/LanguageToggle';
+import {formatLevel, LEVELS} from '../../domain/levels';
+import {normalizeText} from '../../domain/words';
+import {useSearchHistory} from '../../hooks/useSearchHistory';
+import {useSettings} from '../../hooks/useSettings';
+import {ROUTES} from '../../navigation/routes';
+import SearchHistory from './SearchHistory';
+import SearchResults from './SearchResults';
+import strings from './strings';
+
+const MAX_QUERY_LENGTH = 100;
+const MIN_FULL_TITLE_WIDTH = 360;
+
+const listLevelOptions = lang => [
+  {value: null, label: strings.allLevels},
+  ...LEVELS.map(level => ({value: level, label: formatLevel(lang, level)})),
+];
+
+const DictionaryScreen = ({navigation}) => {
+  const {targets} = useSettings();
+  const {saveSearch} = useSearchHistory();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
+  const [text, setText] = useState('');
+  const [{lang, level}, setFilter] = useState({lang: targets[0], level: null});
+  const query = normalizeText(text);
+
+  const selectLanguage = value => setFilter({lang: value, level: null});
+  const recordSearch = () => {
+    if (query) {
+      saveSearch({query, lang});
+    }
+  };
+  const openItem = item => {
+    recordSearch();
+    navigation.navigate(ROUTES.wordDetail, {cardId: item.id});
+  };
+  const repeatSearch = entry => {
+    setText(entry.query);
+    selectLanguage(entry.lang);
+  };
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader title={isNarrow ? strings.compactTitle : strings.title}>
+          <LanguageToggle value={lang} onChange={selectLanguage} />
+        </ScreenHeader>
+      }>
+      <TextField
+        isLabelHidden
+        label={strings.search}
+        placeholder={strings.placeholders[lang]}
+        icon="magnify"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={MAX_QUERY_LENGTH}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={recordSearch}>
+        {text !== '' && (
+          <IconButton
+            icon="close-circle"
+            label={strings.clearQuery}
+            onPress={() => setText('')}
+          />
+        )}
+      </TextField>
+      <ChipRow
+        options={listLevelOptions(lang)}
+        value={level}
+        onChange={value => setFilter({lang, level: value})}
+      />
+      {query ? (
+        <SearchResults
+          search={{query, lang, level}}
+          onOpenItem={openItem}
+          onChangeFilter={setFilter}
+        />
+      ) : (
+        <SearchHistory lang={lang} onSelect={repeatSearch} />
+      )}
+    </Screen>
+  );
+};
+
+export default DictionaryScreen;

@@ -1,0 +1,28 @@
+const formatDueDate = dayCount => {
+  if (dayCount <= 0) {
+    return 'Өнөөдөр давтана';
+  }
+  return dayCount === 1
+    ? 'Маргааш давтана'
+    : `${dayCount} өдрийн дараа давтана`;
+};
+
+export default {
+  titles: {zh: 'Хятад үг', en: 'Англи үг'},
+  share: 'Хуваалцах',
+  wordActions: 'Үгийн үйлдлүүд',
+  practiseWriting: 'Бичиж сурах',
+  createPost: 'Найзууддаа нийтлэх',
+  ownMeaning: 'Миний бичсэн утга',
+  editOwnMeaning: 'Өөрийнхөөрөө тайлбарлах',
+  ownMeaningHint: 'Карт дээр энэ утга гарна. Хоосон орхивол толийн утга гарна.',
+  notStarted: 'Хараахан сураагүй',
+  suspended: 'Давталтад орохгүй',
+  groups: 'Миний бүлгүүдэд',
+  formatCharacterTitle: character => `${character} ханз орсон үгс`,
+  formatDueDate,
+  formatHistory: ({reps, lapses}) =>
+    `Дараалан зөв: ${reps} · Мартсан: ${lapses}`,
+  formatTraditional: form => `Уламжлалт ханз: ${form}`,
+  formatVariantForms: forms => `Бусад хэлбэр: ${forms.join(', ')}`,
+};
