@@ -4,6 +4,8 @@ from pydantic.alias_generators import to_camel
 from app.auth.router import router as auth_router
 from app.errors import ErrorResponse
 from app.health import router as health_router
+from app.oauth.router import router as oauth_router
+from app.push.router import router as push_router
 from app.speech.router import router as speech_router
 from app.sync.router import router as sync_router
 from app.users.router import router as users_router
@@ -15,5 +17,7 @@ api_router = APIRouter(
 api_router.include_router(auth_router)
 api_router.include_router(health_router)
 api_router.include_router(speech_router)
+api_router.include_router(oauth_router)
+api_router.include_router(push_router)
 api_router.include_router(sync_router)
 api_router.include_router(users_router)

@@ -4,6 +4,8 @@ from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
+from app.oauth.settings import ProviderSettings
+
 
 class DatabaseSettings(BaseSettings):
     """The settings that migrations and operator commands need."""
@@ -24,6 +26,11 @@ class Settings(DatabaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     broker_url: str | None = None
+
+    # JSON, keyed by provider id: see oauth-providers.example.json.
+    oauth_providers: dict[str, ProviderSettings] = Field(default_factory=dict)
+    # The app's own addresses. Social sign-in returns to no other.
+    oauth_redirect_urls: list[str] = Field(default=["toti://oauth"], min_length=1)
 
     mail_sender: str
     smtp_host: str

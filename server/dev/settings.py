@@ -5,6 +5,7 @@ import os
 from pydantic import SecretStr
 
 from app.settings import Settings
+from dev.oauth_settings import create_provider_settings
 
 DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/toti"
 
@@ -13,12 +14,22 @@ BUNDLER_PORT = int(os.environ.get("DEV_PORT", "8081"))
 API_PORT = BUNDLER_PORT + 1
 STAND_IN_PORT = BUNDLER_PORT + 2
 SMTP_PORT = BUNDLER_PORT + 3
+# Social sign-in opens this host in the browser. For a phone, set it to this machine's LAN address.
+BROWSER_HOST = os.environ.get("DEV_HOST", "127.0.0.1")
 
 
 def create_dev_settings() -> Settings:
     return Settings(
         database_url=os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL),
         secret_key=SecretStr("development-only-secret-key-0123456789"),
+        oauth_providers=create_provider_settings(
+            f"http://{BROWSER_HOST}:{API_PORT}", f"http://{BROWSER_HOST}:{STAND_IN_PORT}"
+        ),
+        oauth_redirect_urls=[
+            "toti://oauth",
+            f"http://localhost:{BUNDLER_PORT}/oauth",
+            f"http://127.0.0.1:{BUNDLER_PORT}/oauth",
+        ],
         mail_sender="Тоть <toti@example.com>",
         smtp_host="127.0.0.1",
         smtp_port=SMTP_PORT,

@@ -13,7 +13,7 @@ class User(SQLModel, table=True):
     __tablename__ = "users"
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    # The lower-case e-mail address.
+    # The lower-case e-mail address, or `<provider>:<subject>` when a provider verified none.
     auth_id: str = Field(unique=True)
     # None until onboarding is complete.
     username: str | None = Field(default=None, unique=True)

@@ -1,14 +1,20 @@
 from datetime import timedelta
 
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 
 from app.auth.dependencies import CurrentUser
-from app.dependencies import SessionDep
+from app.clock import get_current_time
+from app.dependencies import ServicesDep, SessionDep
+from app.oauth.identities import list_refresh_tokens
 from app.rate_limits.service import RateLimit, enforce_rate_limit
-from app.users.schemas import Account, AccountUpdate
+from app.schemas import EmptyResponse
+from app.users.deletion import delete_user
+from app.users.export import export_records
+from app.users.schemas import Account, AccountExport, AccountUpdate
 from app.users.service import set_username
 
 ACCOUNT_UPDATE_LIMIT = RateLimit("account_update", 60, timedelta(hours=1))
+ACCOUNT_EXPORT_LIMIT = RateLimit("account_export", 10, timedelta(hours=1))
 
 router = APIRouter(prefix="/account", tags=["account"])
 
@@ -23,3 +29,25 @@ def update_account(body: AccountUpdate, user: CurrentUser, session: SessionDep) 
     enforce_rate_limit(session, ACCOUNT_UPDATE_LIMIT, user.id)
     set_username(session, user, body.username)
     return Account.model_validate(user)
+
+
+@router.delete("")
+def delete_account(
+    user: CurrentUser, session: SessionDep, services: ServicesDep, tasks: BackgroundTasks
+) -> EmptyResponse:
+    refresh_tokens = list_refresh_tokens(session, user.id)
+    delete_user(session, user)
+    for provider_id, refresh_token in refresh_tokens:
+        if provider := services.oauth_providers.get(provider_id):
+            tasks.add_task(provider.revoke_refresh_token, refresh_token)
+    return EmptyResponse()
+
+
+@router.get("/export")
+def export_account(user: CurrentUser, session: SessionDep) -> AccountExport:
+    enforce_rate_limit(session, ACCOUNT_EXPORT_LIMIT, user.id)
+    return AccountExport(
+        exported_at=get_current_time(),
+        account=Account.model_validate(user),
+        records=export_records(session, user.id),
+    )

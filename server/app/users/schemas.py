@@ -1,5 +1,5 @@
 from datetime import date, datetime
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import StringConstraints
@@ -29,3 +29,10 @@ class Account(ApiModel):
 
 class AccountUpdate(ApiModel):
     username: Username
+
+
+class AccountExport(ApiModel):
+    exported_at: datetime
+    account: Account
+    # Rows by table name.
+    records: dict[str, list[dict[str, Any]]]

@@ -6,7 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from dev.settings import SMTP_PORT
-from dev.stand_in import mailbox
+from dev.stand_in import mailbox, oauth
 
 
 @asynccontextmanager
@@ -17,3 +17,4 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 app = FastAPI(title="Toti stand-in", lifespan=run_lifespan)
 app.include_router(mailbox.router)
+app.include_router(oauth.router)
