@@ -19,9 +19,11 @@ module.exports = ({projectRoot}) => {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       config: {usesNonExemptEncryption: false},
+      infoPlist: {NSLocationDefaultAccuracyReduced: true},
     },
     android: {
       package: APPLICATION_ID,
+      blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION'],
       adaptiveIcon: {
         foregroundImage: getImagePath('adaptive-icon.png'),
         backgroundColor: BRAND_COLOR,
@@ -34,6 +36,16 @@ module.exports = ({projectRoot}) => {
           microphonePermission: false,
           recordAudioAndroid: false,
           enableBackgroundPlayback: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Худалдан авалт хийж буй улсыг тань тодорхойлоход ойролцоо байршлыг ашиглана.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
         },
       ],
       ['expo-secure-store', {faceIDPermission: false}],

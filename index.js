@@ -2,6 +2,7 @@ import 'react-native-get-random-values';
 import {registerRootComponent} from 'expo';
 import App from './App';
 import {parseApiUrl} from './src/config/network';
+import {billing} from './src/services/billing';
 import {createDeviceServices} from './src/services/deviceServices';
 import {createSessionApiClient} from './src/services/session';
 
@@ -9,6 +10,7 @@ const services = {
   apiClient: createSessionApiClient(
     parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
   ),
+  billing,
   ...createDeviceServices(),
 };
 

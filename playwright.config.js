@@ -13,7 +13,7 @@ const chromiumPath =
     .trim();
 
 const createServerConfig = (command, url) => ({
-  command: `poetry run ${command} --log-level warning`,
+  command: `poetry run ${command}`,
   cwd: 'server',
   env: {DEV_PORT: String(PORTS.bundler)},
   url,
@@ -47,12 +47,9 @@ export default defineConfig({
     },
   ],
   webServer: [
+    createServerConfig('python -m dev.e2e_server', `${API_URL}/health`),
     createServerConfig(
-      `python -m dev.with_temporary_database uvicorn dev.main:app --port ${PORTS.api} --timeout-keep-alive 120`,
-      `${API_URL}/health`,
-    ),
-    createServerConfig(
-      `uvicorn dev.stand_in.main:app --port ${PORTS.standIn}`,
+      `uvicorn dev.stand_in.main:app --port ${PORTS.standIn} --log-level warning`,
       STAND_IN_URL,
     ),
     {

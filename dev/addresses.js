@@ -8,3 +8,4 @@ const bundlerHost =
 const {hostname, port} = new URL(`http://${bundlerHost}`);
 
 export const API_URL = `http://${hostname}:${getPorts(port).api}`;
+export const STAND_IN_URL = `http://${hostname}:${getPorts(port).standIn}`;

@@ -5,10 +5,12 @@ import App from '../App';
 import {createDeviceServices} from '../src/services/deviceServices';
 import {createSessionApiClient} from '../src/services/session';
 import {API_URL} from './addresses';
+import {fakeBilling} from './billing.fake';
 import {createBrowserServices} from './browser/browserServices';
 
 const services = {
   apiClient: createSessionApiClient(API_URL),
+  billing: fakeBilling,
   ...createDeviceServices(),
   ...(Platform.OS === 'web' && createBrowserServices()),
 };

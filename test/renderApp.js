@@ -31,6 +31,11 @@ const createTestServices = database => ({
     playClips: jest.fn(),
     stopPlayback: jest.fn(),
   },
+  billing: {
+    listUnfinishedPurchases: async () => [],
+    onChange: () => ({remove: jest.fn()}),
+  },
+  country: {getCountryCode: async () => null},
   sharing: {
     shareTextFile: jest.fn(async () => {}),
     shareView: jest.fn(async () => {}),

@@ -1,6 +1,7 @@
 import {createAccountDatabases} from '../../src/services/accountDatabase';
 import {createAudioService} from '../../src/services/audio/audioService';
 import {clipPlayer} from '../../src/services/audio/clipPlayer';
+import {country} from './country';
 import {installDictionary} from './dictionaryFile';
 import {browserVoice} from './systemVoice';
 import {sharing} from './sharing';
@@ -10,6 +11,7 @@ import {tokenStorage} from './tokenStorage';
 export const createBrowserServices = () => ({
   accountDatabases: createAccountDatabases(installDictionary),
   audio: createAudioService({systemVoice: browserVoice, clipPlayer}),
+  country,
   sharing,
   tokenStorage,
 });

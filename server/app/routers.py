@@ -1,12 +1,14 @@
 from fastapi import APIRouter
 from pydantic.alias_generators import to_camel
 
+from app.ai.router import router as ai_router
 from app.auth.router import router as auth_router
 from app.errors import ErrorResponse
 from app.health import router as health_router
 from app.oauth.router import router as oauth_router
 from app.push.router import router as push_router
 from app.speech.router import router as speech_router
+from app.subscriptions.router import router as subscriptions_router
 from app.sync.router import router as sync_router
 from app.users.router import router as users_router
 
@@ -14,10 +16,12 @@ api_router = APIRouter(
     responses={"default": {"model": ErrorResponse, "description": "An error with a stable code"}},
     generate_unique_id_function=lambda route: to_camel(route.name),
 )
+api_router.include_router(ai_router)
 api_router.include_router(auth_router)
 api_router.include_router(health_router)
 api_router.include_router(speech_router)
 api_router.include_router(oauth_router)
 api_router.include_router(push_router)
+api_router.include_router(subscriptions_router)
 api_router.include_router(sync_router)
 api_router.include_router(users_router)

@@ -4,7 +4,9 @@ from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
+from app.ai.settings import LanguageModelSettings
 from app.oauth.settings import ProviderSettings
+from app.subscriptions.settings import AppStoreSettings, GooglePlaySettings
 
 
 class DatabaseSettings(BaseSettings):
@@ -24,6 +26,8 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     """Each field is read from the environment variable of the same name."""
 
+    model_config = SettingsConfigDict(env_nested_delimiter="__")
+
     secret_key: SecretStr = Field(min_length=32)
     broker_url: str | None = None
 
@@ -38,3 +42,7 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+
+    app_store: AppStoreSettings | None = None
+    google_play: GooglePlaySettings | None = None
+    language_model: LanguageModelSettings | None = None

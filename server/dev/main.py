@@ -6,7 +6,7 @@ from app.auth.dependencies import RENEWED_TOKEN_HEADER
 from app.main import create_app
 from app.services import create_services
 from app.worker import create_worker
-from dev import logins
+from dev import logins, subscriptions
 from dev.settings import BUNDLER_PORT, create_dev_settings
 
 settings = create_dev_settings()
@@ -15,6 +15,7 @@ worker = create_worker(settings, services)
 
 app = create_app(settings, services)
 app.include_router(logins.router)
+app.include_router(subscriptions.router)
 app.add_middleware(
     CORSMiddleware,
     allow_origins=[f"http://localhost:{BUNDLER_PORT}", f"http://127.0.0.1:{BUNDLER_PORT}"],

@@ -4,8 +4,10 @@ import os
 
 from pydantic import SecretStr
 
+from app.ai.settings import LanguageModelSettings
 from app.settings import Settings
 from dev.oauth_settings import create_provider_settings
+from dev.store_settings import create_app_store_settings, create_google_play_settings
 
 DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/toti"
 
@@ -16,6 +18,7 @@ STAND_IN_PORT = BUNDLER_PORT + 2
 SMTP_PORT = BUNDLER_PORT + 3
 # Social sign-in opens this host in the browser. For a phone, set it to this machine's LAN address.
 BROWSER_HOST = os.environ.get("DEV_HOST", "127.0.0.1")
+STAND_IN_URL = f"http://127.0.0.1:{STAND_IN_PORT}"
 
 
 def create_dev_settings() -> Settings:
@@ -35,4 +38,7 @@ def create_dev_settings() -> Settings:
         smtp_port=SMTP_PORT,
         smtp_security="none",
         smtp_username=None,
+        app_store=create_app_store_settings(STAND_IN_URL),
+        google_play=create_google_play_settings(STAND_IN_URL),
+        language_model=LanguageModelSettings(api_url=f"{STAND_IN_URL}/v1", name="stand-in"),
     )

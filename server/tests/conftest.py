@@ -18,7 +18,11 @@ def settings():
     dev_settings = create_dev_settings()
     with create_temporary_database(dev_settings.database_url) as database_url:
         yield dev_settings.model_copy(
-            update={"database_url": database_url, "smtp_port": find_free_port()}
+            update={
+                "database_url": database_url,
+                "broker_url": "memory://",
+                "smtp_port": find_free_port(),
+            }
         )
 
 

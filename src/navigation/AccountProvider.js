@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import {useEffect} from 'react';
 import ErrorState from '../components/ErrorState';
 import Screen from '../components/Screen';
+import {PurchaseObserver} from '../features/paywall';
 import {AccountContext} from '../hooks/useAccount';
 import {useDateChange} from '../hooks/useDateChange';
 import {invalidateLocalQueries} from '../hooks/useLocalQuery';
@@ -71,6 +72,7 @@ const AccountProvider = ({userId, children}) => {
   }
   return (
     <AccountContext value={account}>
+      <PurchaseObserver />
       <ThemeSettingObserver />
       {children}
     </AccountContext>

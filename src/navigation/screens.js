@@ -1,6 +1,7 @@
 import {DictionaryScreen} from '../features/dictionary';
 import {HomeScreen} from '../features/home';
 import {OnboardingScreen} from '../features/onboarding';
+import {PaywallScreen} from '../features/paywall';
 import {ProfileScreen} from '../features/profile';
 import {ReviewScreen} from '../features/review';
 import {SignInCodeScreen, WelcomeScreen} from '../features/sign-in';
@@ -25,6 +26,7 @@ export const TAB_SCREENS = {
 };
 
 export const STACK_SCREENS = {
+  [ROUTES.paywall]: PaywallScreen,
   [ROUTES.review]: ReviewScreen,
   [ROUTES.wordDetail]: WordDetailScreen,
 };

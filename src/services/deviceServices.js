@@ -2,6 +2,7 @@ import {createAccountDatabases} from './accountDatabase';
 import {createAudioService} from './audio/audioService';
 import {clipPlayer} from './audio/clipPlayer';
 import {systemVoice} from './audio/systemVoice';
+import {country} from './country';
 import {installDictionary} from './dictionaryFile';
 import {sharing} from './sharing';
 import {tokenStorage} from './tokenStorage';
@@ -10,6 +11,7 @@ import {tokenStorage} from './tokenStorage';
 export const createDeviceServices = () => ({
   accountDatabases: createAccountDatabases(installDictionary),
   audio: createAudioService({systemVoice, clipPlayer}),
+  country,
   sharing,
   tokenStorage,
 });

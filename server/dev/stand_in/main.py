@@ -6,7 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from dev.settings import SMTP_PORT
-from dev.stand_in import mailbox, oauth
+from dev.stand_in import app_store, google_play, language_model, mailbox, oauth, purchases
 
 
 @asynccontextmanager
@@ -18,3 +18,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
 app = FastAPI(title="Toti stand-in", lifespan=run_lifespan)
 app.include_router(mailbox.router)
 app.include_router(oauth.router)
+app.include_router(purchases.router)
+app.include_router(app_store.router)
+app.include_router(google_play.router)
+app.include_router(language_model.router)

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import Button from '../../components/Button';
+import Hero from '../../components/Hero';
 import NewCardLimitDialog from '../../components/NewCardLimitDialog';
 import Text from '../../components/Text';
 import {ROUTES} from '../../navigation/routes';
-import Hero from './Hero';
 import strings from './strings';
 
 const CaughtUpHero = () => {

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
+import Hero from '../../components/Hero';
 import Text from '../../components/Text';
 import {ROUTES} from '../../navigation/routes';
-import Hero from './Hero';
 import strings from './strings';
 
 const CardCount = ({count, label}) => (

@@ -7,6 +7,7 @@ import Text from '../../components/Text';
 import {PART_OF_SPEECH_LABELS} from '../../domain/partsOfSpeech';
 import {useIsCompact} from '../../hooks/useIsCompact';
 import {GAP} from '../../theme';
+import ExplainButton from './explanation/ExplainButton';
 
 const MAX_LARGE_MEANING_LENGTH = 20;
 
@@ -63,6 +64,7 @@ const CardBack = ({item, contentWidth}) => {
       {item.examples.map((example, index) => (
         <ExampleCard key={index} item={item} example={example} />
       ))}
+      <ExplainButton item={item} />
     </ScrollView>
   );
 };

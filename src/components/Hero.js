@@ -1,9 +1,9 @@
 import {LinearGradient} from 'expo-linear-gradient';
 import {StyleSheet, View} from 'react-native';
-import Mascot from '../../components/Mascot';
-import Text from '../../components/Text';
-import {useIsCompact} from '../../hooks/useIsCompact';
-import {createBrandCorners, RADIUS, useColors} from '../../theme';
+import {useIsCompact} from '../hooks/useIsCompact';
+import {createBrandCorners, RADIUS, useColors} from '../theme';
+import Mascot from './Mascot';
+import Text from './Text';
 
 const Hero = ({title, pose, actions, children}) => {
   const colors = useColors();

@@ -1,0 +1,140 @@
+import logging
+from contextlib import suppress
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlmodel import Session, col, func, select
+
+from app.clock import get_current_time
+from app.errors import ApiError
+from app.subscriptions.models import Subscription
+from app.subscriptions.schemas import PurchaseRequest
+from app.subscriptions.stores import InvalidPurchaseError, StoreClient, StorePurchase
+from app.users.models import User
+from app.users.service import AccountDeletedError
+
+PRODUCT_IDS = ("toti_premium_monthly", "toti_premium_yearly")
+# Bounds how long a cancellation, a refund or a recovered payment goes unnoticed.
+MAX_REFRESH_INTERVAL = timedelta(hours=6)
+MIN_REFRESH_INTERVAL = timedelta(minutes=1)
+RETRY_DELAY = timedelta(minutes=15)
+# Both stores retry a failed renewal for at most this long.
+RECOVERY_PERIOD = timedelta(days=60)
+
+logger = logging.getLogger(__name__)
+
+
+def get_latest_subscription(session: Session, user_id: UUID) -> Subscription | None:
+    return session.exec(
+        select(Subscription)
+        .where(Subscription.user_id == user_id)
+        .order_by(col(Subscription.expires_at).desc())
+        .limit(1)
+    ).first()
+
+
+def schedule_refresh(subscription: Subscription, delay: timedelta) -> None:
+    now = get_current_time()
+    is_recoverable = now < subscription.expires_at + RECOVERY_PERIOD
+    subscription.next_refresh_at = now + delay if is_recoverable else None
+
+
+def calculate_refresh_delay(purchase: StorePurchase, now: datetime) -> timedelta:
+    if purchase.status == "expired":
+        return MAX_REFRESH_INTERVAL
+    return max(MIN_REFRESH_INTERVAL, min(MAX_REFRESH_INTERVAL, purchase.expires_at - now))
+
+
+def lock_users(session: Session, user_ids: list[UUID]) -> dict[UUID, User]:
+    """Lock those of `user_ids` that exist, in id order to avoid a deadlock."""
+    users = session.exec(
+        select(User)
+        .where(col(User.id).in_(user_ids))
+        .order_by(col(User.id))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return {user.id: user for user in users}
+
+
+def save_purchase(
+    session: Session, request: PurchaseRequest, purchase: StorePurchase, requester_id: UUID
+) -> Subscription:
+    """Bind the purchase to one account, set `premium_until`, and commit."""
+    now = get_current_time()
+    # A row lock cannot serialise two first requests for one token, because no row exists yet.
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(request.purchase_token))))
+    key = (request.store, request.purchase_token)
+    previous = session.get(Subscription, key, populate_existing=True)
+
+    # The owner is the first of these that exists: the buyer, the current owner, the requester.
+    candidate_ids = [purchase.account_id, previous.user_id if previous else None, requester_id]
+    users = lock_users(session, list(filter(None, candidate_ids)))
+    owner = next((users[user_id] for user_id in candidate_ids if user_id in users), None)
+    if owner is None:
+        raise AccountDeletedError
+
+    is_expired = purchase.status == "expired"
+    subscription = session.merge(
+        Subscription(
+            store=request.store,
+            purchase_token=request.purchase_token,
+            user_id=owner.id,
+            product_id=purchase.product_id,
+            status=purchase.status,
+            expires_at=min(purchase.expires_at, now) if is_expired else purchase.expires_at,
+            country_code=request.country_code or (previous.country_code if previous else None),
+        )
+    )
+    schedule_refresh(subscription, calculate_refresh_delay(purchase, now))
+    for user in users.values():
+        latest_subscription = get_latest_subscription(session, user.id)
+        user.premium_until = latest_subscription.expires_at if latest_subscription else None
+    session.commit()
+    return subscription
+
+
+def apply_purchase(
+    session: Session,
+    store_clients: dict[str, StoreClient],
+    request: PurchaseRequest,
+    requester_id: UUID,
+) -> Subscription:
+    """Fetch the purchase's state from its store and save it. Repeating the call is harmless."""
+    store_client = store_clients.get(request.store)
+    if store_client is None:
+        raise InvalidPurchaseError(f"store {request.store} is not configured")
+    purchase = store_client.fetch_purchase(request.purchase_token)
+    if purchase.product_id not in PRODUCT_IDS:
+        raise InvalidPurchaseError(f"productId must be in {PRODUCT_IDS}; got {purchase.product_id}")
+    subscription = save_purchase(session, request, purchase, requester_id)
+    if purchase.needs_acknowledgement and purchase.status != "expired":
+        # Access is already granted, and the next refresh repeats a failed acknowledgement.
+        with suppress(ApiError):
+            store_client.acknowledge_purchase(purchase.product_id, request.purchase_token)
+    return subscription
+
+
+def claim_due_subscription(session: Session) -> Subscription | None:
+    """Postpone the most overdue subscription by RETRY_DELAY, so other workers skip it. Commits."""
+    subscription = session.exec(
+        select(Subscription)
+        .where(col(Subscription.next_refresh_at) <= get_current_time())
+        .order_by(col(Subscription.next_refresh_at))
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    ).first()
+    if subscription:
+        schedule_refresh(subscription, RETRY_DELAY)
+    session.commit()
+    return subscription
+
+
+def refresh_due_subscriptions(session: Session, store_clients: dict[str, StoreClient]) -> None:
+    """Update each due subscription from its store. One that fails keeps its state and access."""
+    while subscription := claim_due_subscription(session):
+        request = PurchaseRequest.model_validate(subscription)
+        try:
+            apply_purchase(session, store_clients, request, subscription.user_id)
+        except ApiError as error:
+            logger.warning("refresh of a %s subscription failed: %s", request.store, error.code)

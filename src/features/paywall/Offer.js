@@ -1,0 +1,33 @@
+import Banner from '../../components/Banner';
+import Hero from '../../components/Hero';
+import Text from '../../components/Text';
+import {useServices} from '../../services/ServicesContext';
+import Benefits from './Benefits';
+import {formatDate} from './formatDate';
+import strings from './strings';
+
+const Offer = ({reason = 'default', subscription}) => {
+  const {billing} = useServices();
+  const {title, message} = strings.offers[reason];
+  return (
+    <>
+      {subscription?.status === 'expired' && (
+        <Banner
+          icon="calendar-remove"
+          message={strings.formatExpired(formatDate(subscription.expiresAt))}
+        />
+      )}
+      <Hero title={title}>
+        <Text size={14} color="onAccent">
+          {message}
+        </Text>
+      </Hero>
+      <Benefits />
+      <Text variant="caption" size={12} align="center">
+        {strings.formatRenewalTerms(billing.store)}
+      </Text>
+    </>
+  );
+};
+
+export default Offer;

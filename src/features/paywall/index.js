@@ -1,0 +1,2 @@
+export {default as PaywallScreen} from './PaywallScreen';
+export {default as PurchaseObserver} from './PurchaseObserver';
