@@ -7,6 +7,7 @@ from app.errors import ErrorResponse
 from app.health import router as health_router
 from app.oauth.router import router as oauth_router
 from app.push.router import router as push_router
+from app.reels.router import router as reels_router
 from app.speech.router import router as speech_router
 from app.subscriptions.router import router as subscriptions_router
 from app.sync.router import router as sync_router
@@ -23,5 +24,6 @@ api_router.include_router(speech_router)
 api_router.include_router(oauth_router)
 api_router.include_router(push_router)
 api_router.include_router(subscriptions_router)
+api_router.include_router(reels_router)
 api_router.include_router(sync_router)
 api_router.include_router(users_router)

@@ -1,3 +1,4 @@
+from pathlib import Path
 from typing import Literal
 
 from pydantic import Field, SecretStr, field_validator
@@ -35,6 +36,11 @@ class Settings(DatabaseSettings):
     oauth_providers: dict[str, ProviderSettings] = Field(default_factory=dict)
     # The app's own addresses. Social sign-in returns to no other.
     oauth_redirect_urls: list[str] = Field(default=["toti://oauth"], min_length=1)
+
+    # Holds uploaded videos. Every API process needs the same directory.
+    media_directory: Path = Path("media")
+    # Restricts the session cookie of /admin to HTTPS.
+    admin_cookie_secure: bool = True
 
     mail_sender: str
     smtp_host: str

@@ -33,6 +33,7 @@ def create_dev_settings() -> Settings:
             f"http://localhost:{BUNDLER_PORT}/oauth",
             f"http://127.0.0.1:{BUNDLER_PORT}/oauth",
         ],
+        admin_cookie_secure=False,
         mail_sender="Тоть <toti@example.com>",
         smtp_host="127.0.0.1",
         smtp_port=SMTP_PORT,

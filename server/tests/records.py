@@ -72,6 +72,11 @@ def build_writing_attempt(local_date="2026-03-02", **overrides):
     return build_record(defaults, overrides)
 
 
+def build_entry_report(**overrides):
+    defaults = {"entryId": "zh00001", "reason": "meaning", "comment": "", "createdAt": 1000}
+    return build_record(defaults, overrides)
+
+
 def sync_records(client, cursor=0, **changes):
     response = client.post("/sync", json={"cursor": cursor, "changes": changes})
     assert response.status_code == 200, response.text

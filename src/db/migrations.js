@@ -81,5 +81,14 @@ const CREATE_WORD_INDEXES = `
   CREATE INDEX wordsByCreatedAt ON words (createdAt) WHERE NOT deleted;
   CREATE INDEX wordsByHeadword ON words (lang, headword COLLATE NOCASE) WHERE NOT deleted;`;
 
+const CREATE_ENTRY_REPORTS = createSyncedTable(
+  'entryReports',
+  'entryId TEXT NOT NULL, reason TEXT NOT NULL, comment TEXT NOT NULL, createdAt INTEGER NOT NULL',
+);
+
 /** Append only: `PRAGMA user_version` counts the migrations that a database has had. */
-export const MIGRATIONS = [CREATE_STUDY_TABLES, CREATE_WORD_INDEXES];
+export const MIGRATIONS = [
+  CREATE_STUDY_TABLES,
+  CREATE_WORD_INDEXES,
+  CREATE_ENTRY_REPORTS,
+];

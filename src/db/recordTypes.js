@@ -61,6 +61,7 @@ export const RECORD_TYPES = {
   writingAttempts: {
     fields: ['char', 'strokeErrors', 'pronunciationScore', 'at', 'localDate'],
   },
+  entryReports: {fields: ['entryId', 'reason', 'comment', 'createdAt']},
 };
 
 export const RECORD_TYPE_NAMES = Object.keys(RECORD_TYPES);

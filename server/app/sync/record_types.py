@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from sqlalchemy import Table
 
 from app.database import get_table
+from app.entry_reports.models import EntryReport
 from app.study.models import Card, CardPreference, GameResult, ReviewLog, Setting, WritingAttempt
 from app.words.models import Group, GroupWord, Word
 
@@ -27,4 +28,5 @@ RECORD_TYPES = (
     RecordType(get_table(ReviewLog), ("card_id", "grade", "reviewed_at", "local_date")),
     RecordType(get_table(GameResult), ("game", "at", "local_date")),
     RecordType(get_table(WritingAttempt), ("char", "at", "local_date")),
+    RecordType(get_table(EntryReport), ("resolved_at",)),
 )

@@ -2,6 +2,7 @@ from typing import Annotated, Literal, Self, TypeVar
 
 from pydantic import ConfigDict, Field, model_validator
 
+from app.entry_reports.schemas import EntryReportRecord
 from app.schemas import ApiModel, Text
 from app.study.schemas import (
     CardPreferenceRecord,
@@ -45,6 +46,7 @@ class PushedChanges(ApiModel):
     review_logs: PushedRecords[ReviewLogRecord] = Field(default_factory=list)
     game_results: PushedRecords[GameResultRecord] = Field(default_factory=list)
     writing_attempts: PushedRecords[WritingAttemptRecord] = Field(default_factory=list)
+    entry_reports: PushedRecords[EntryReportRecord] = Field(default_factory=list)
 
     @model_validator(mode="after")
     def validate_record_count(self) -> Self:
@@ -64,6 +66,7 @@ class PulledChanges(ApiModel):
     review_logs: list[ReviewLogRecord]
     game_results: list[GameResultRecord]
     writing_attempts: list[WritingAttemptRecord]
+    entry_reports: list[EntryReportRecord]
 
 
 class SyncRequest(ApiModel):
