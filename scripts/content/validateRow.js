@@ -1,6 +1,10 @@
 import {findHeadwordRanges} from '../../src/domain/headwordRanges';
 import {PART_OF_SPEECH_LABELS} from '../../src/domain/partsOfSpeech';
-import {splitTiles} from '../../src/domain/sentenceTiles';
+import {
+  MAX_TILE_COUNT,
+  MIN_TILE_COUNT,
+  splitTiles,
+} from '../../src/domain/sentenceTiles';
 import {COLUMNS, splitList} from './readContent';
 
 const OPTIONAL_COLUMNS = [
@@ -9,8 +13,6 @@ const OPTIONAL_COLUMNS = [
   'variant_forms',
   'example_alternatives',
 ];
-const MIN_TILE_COUNT = 3;
-const MAX_TILE_COUNT = 12;
 const MAX_GLOSS_COUNT = 3;
 const MAX_MEANING_LENGTH = 60;
 const MIXED_SCRIPT_WORD =

@@ -1,8 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
-import {Platform} from 'react-native';
 import {useServices} from '../services/ServicesContext';
 import Dialog from './Dialog';
 import IconButton from './IconButton';
+import {describePlaybackError} from './playbackErrors';
 import strings from './strings';
 
 /** Calls `playAudio(audioService)`, and explains a failure. */
@@ -14,7 +14,6 @@ const AudioButton = ({
 }) => {
   const {audio} = useServices();
   const playback = useMutation({mutationFn: () => playAudio(audio)});
-  const missingVoiceTitle = strings.missingVoiceTitles[playback.error?.code];
   return (
     <>
       <IconButton
@@ -27,12 +26,7 @@ const AudioButton = ({
       />
       {playback.isError && (
         <Dialog
-          title={missingVoiceTitle ?? strings.playbackFailed}
-          message={
-            missingVoiceTitle
-              ? Platform.select(strings.voiceInstructions)
-              : strings.playbackFailedHint
-          }
+          {...describePlaybackError(playback.error)}
           dismissLabel={strings.acknowledge}
           onDismiss={playback.reset}
         />

@@ -86,9 +86,15 @@ const CREATE_ENTRY_REPORTS = createSyncedTable(
   'entryId TEXT NOT NULL, reason TEXT NOT NULL, comment TEXT NOT NULL, createdAt INTEGER NOT NULL',
 );
 
+// The first column is the language of a dictionary card, and null for an own word's card.
+const CREATE_WEAKNESS_INDEX = `
+  CREATE INDEX cardsByWeakness ON cards (substr(entryId, 1, 2), ease, intervalDays)
+  WHERE state != 'new' AND NOT deleted`;
+
 /** Append only: `PRAGMA user_version` counts the migrations that a database has had. */
 export const MIGRATIONS = [
   CREATE_STUDY_TABLES,
   CREATE_WORD_INDEXES,
   CREATE_ENTRY_REPORTS,
+  CREATE_WEAKNESS_INDEX,
 ];

@@ -10,7 +10,7 @@ const LIVE_LINKS = `
   WHERE NOT links.deleted AND NOT groups.deleted`;
 
 // Each of these builds a SQL condition on the card id in the column `cardId`.
-const matchUnsuspended = cardId =>
+export const matchUnsuspended = cardId =>
   `NOT EXISTS (SELECT 1 FROM cardPreferences WHERE id = ${cardId} AND suspended)`;
 const matchUnstarted = cardId =>
   `NOT EXISTS (SELECT 1 FROM cards WHERE id = ${cardId} AND state != 'new')`;

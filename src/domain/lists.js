@@ -6,12 +6,19 @@ export const interleaveLists = lists => {
   ).flat();
 };
 
-/** Returns a shuffled copy. `random` returns a number in [0, 1). */
-export const shuffleList = (list, random) =>
+const sortByIndexKey = (list, getSortKey) =>
   list
-    .map(element => ({element, sortKey: random()}))
+    .map((element, index) => ({element, sortKey: getSortKey(index)}))
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({element}) => element);
+
+/** Returns a shuffled copy. `random` returns a number in [0, 1). */
+export const shuffleList = (list, random) =>
+  sortByIndexKey(list, () => random());
+
+/** Returns a shuffled copy in which earlier elements tend to stay earlier. */
+export const shuffleRankedList = (list, random) =>
+  sortByIndexKey(list, index => (index + 1) * random());
 
 export const indexById = list =>
   new Map(list.map(element => [element.id, element]));

@@ -1,3 +1,6 @@
+export const MIN_TILE_COUNT = 3;
+export const MAX_TILE_COUNT = 12;
+
 const LEADING_PUNCTUATION = /^[“"(（《]+/;
 const TRAILING_PUNCTUATION = /[.,!?;:”")。，！？；：、）》…]+$/;
 const ABBREVIATION = /^(?:(?:[a-z]\.){2,}|(?:Mr|Mrs|Ms|Dr)\.)/;

@@ -28,6 +28,7 @@ export const ROUTES = {
 
   // Games
   games: 'Games', // {groupId?}
+  game: 'Game', // {game, lang, groupId?}
 
   // Social
   reels: 'Reels',

@@ -1,4 +1,5 @@
 import {DictionaryScreen} from '../features/dictionary';
+import {GameScreen, GamesScreen} from '../features/games';
 import {HomeScreen} from '../features/home';
 import {OnboardingScreen} from '../features/onboarding';
 import {PaywallScreen} from '../features/paywall';
@@ -29,4 +30,6 @@ export const STACK_SCREENS = {
   [ROUTES.paywall]: PaywallScreen,
   [ROUTES.review]: ReviewScreen,
   [ROUTES.wordDetail]: WordDetailScreen,
+  [ROUTES.games]: GamesScreen,
+  [ROUTES.game]: GameScreen,
 };

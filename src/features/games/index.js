@@ -1,0 +1,2 @@
+export {default as GameScreen} from './GameScreen';
+export {default as GamesScreen} from './GamesScreen';

@@ -1,0 +1,93 @@
+import {NEUTRAL_TONE} from '../../domain/pinyin';
+
+const WORD_REQUIREMENTS = {
+  match: 'өөр өөр утгатай',
+  falling: 'өөр өөр утгатай',
+  tone: 'пиньиньтэй, нэг эсвэл хоёр үетэй',
+  memory: 'өөр өөр утгатай',
+  sentence: 'жишээ өгүүлбэр, орчуулгатай',
+};
+
+export default {
+  title: 'Тоглоом',
+  languages: {zh: 'Хятад хэл', en: 'Англи хэл'},
+  descriptions: {
+    match: 'Үгийг утгатай нь холбоорой',
+    falling: 'Газардахаас нь өмнө олоорой',
+    tone: 'Сонсоод хөгийг нь сонгоорой',
+    memory: 'Хосыг нь эргүүлж олоорой',
+    sentence: 'Үгсийг зөв дарааллаар өрөөрэй',
+  },
+  notPlayed: 'Тоглож үзээгүй',
+  unlimited: 'Хязгааргүй',
+  noFreeGames: 'Эрх дууссан',
+  limitTitle: 'Хязгааргүй тоглох уу?',
+  limitMessage: 'Премиум аваарай. Үнэгүй эрх тань маргааш сэргэнэ.',
+
+  tooFewWordsTitle: 'Үг хүрэлцэхгүй байна',
+  addWord: 'Үг нэмэх',
+  chooseAnotherGame: 'Өөр тоглоом сонгох',
+
+  hints: {
+    match: 'Үгээ, дараа нь утгыг нь дараарай',
+    falling: 'Газардахаас өмнө зөв утгыг дараарай',
+    tone: 'Сонсоод тохирох зураасыг сонгоорой',
+    memory: 'Хоёр хоёроор нь эргүүлж үзээрэй',
+    sentence: 'Үгийг дарж өрөөд, дахин дарж буцаана',
+  },
+  pause: 'Түр зогсоох',
+  pausedTitle: 'Түр зогслоо',
+  pausedMessage: 'Одоо дуусгасан ч авсан оноо тань хадгалагдана.',
+  resume: 'Үргэлжлүүлэх',
+  quit: 'Тоглоомыг дуусгах',
+  soundUnavailable: 'Дуу яагаад гарахгүй байна вэ?',
+  correct: 'Зөв!',
+  wrong: 'Буруу байна',
+  correctAnswer: 'Зөв хариулт',
+  yourAnswer: 'Таны хариулт',
+  next: 'Дараах',
+
+  matchTitle: 'Хосыг нь олоорой',
+  memoryTitle: 'Хос нь хаана байна?',
+  toneTitle: 'Аль хөг вэ?',
+  secondToneTitle: 'Хоёр дахь үе аль хөгтэй вэ?',
+  replay: 'Дахин сонсох',
+  sentenceTitle: 'Өгүүлбэр бүтээгээрэй',
+  builtSentence: 'Таны өгүүлбэр',
+  availableWords: 'Сонгох үгс',
+  listenToSentence: 'Өгүүлбэр сонсох',
+  check: 'Шалгах',
+
+  resultTitles: {
+    newBest: 'Шинэ дээд амжилт!',
+    perfect: 'Нэг ч алдсангүй!',
+    good: 'Сайн байна!',
+    low: 'Дахиад оролдоорой!',
+  },
+  score: 'оноо',
+  correctCount: 'зөв',
+  xp: 'XP',
+  missedWords: 'Алдсан үгс',
+  playAgain: 'Дахин тоглох',
+  share: 'Хуваалцах',
+  sharePicture: 'Зургаар хуваалцах',
+  sharePictureHint: 'Өөр апп руу илгээнэ',
+  post: 'Найзууддаа нийтлэх',
+  postHint: 'Тоть дахь найзууд тань харна',
+  finish: 'Дуусгах',
+  saveFailed: 'Үр дүнг хадгалж чадсангүй.',
+  saveAgain: 'Дахин хадгалах',
+
+  formatBestScore: score => `Дээд амжилт: ${score}`,
+  formatCombo: combo => `${combo} дараалан`,
+  formatFreeGames: count => `Өнөөдөр ${count} эрх`,
+  formatGroup: name => `«${name}» бүлгийн үгсээр тоглоно`,
+  formatHiddenTile: number => `Хаалттай карт ${number}`,
+  formatLives: count => `${count} амь үлдсэн`,
+  formatResultSubtitle: (gameName, language) =>
+    `Тоть · ${gameName} · ${language}`,
+  formatScore: score => `${score} оноо`,
+  formatTone: tone => (tone === NEUTRAL_TONE ? 'саармаг хөг' : `${tone}-р хөг`),
+  formatTooFewWords: (game, count) =>
+    `Энэ тоглоомд ${WORD_REQUIREMENTS[game]} дор хаяж ${count} үг хэрэгтэй.`,
+};
