@@ -6,9 +6,9 @@ import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import SegmentedControl from '../../components/SegmentedControl';
+import LanguageToggle from '../../components/words/LanguageToggle';
 import {countFreeGamesLeft, getBestScores} from '../../db/gameResults';
-import {listRecords} from '../../db/records';
+import {getGroup} from '../../db/groups';
 import {listGames} from '../../domain/games/availability';
 import {useIsPremium} from '../../hooks/useIsPremium';
 import {useLocalQuery} from '../../hooks/useLocalQuery';
@@ -20,9 +20,7 @@ import strings from './strings';
 import {useOpenGame} from './useOpenGame';
 
 const getHubSummary = async (database, groupId, selectedLang) => {
-  const [group] = groupId
-    ? await listRecords(database, 'groups', [groupId])
-    : [];
+  const group = groupId && (await getGroup(database, groupId));
   const lang = group?.lang ?? selectedLang;
   return {
     group,
@@ -63,14 +61,7 @@ const GamesScreen = ({navigation, route}) => {
         </ScreenHeader>
       }>
       {!groupId && targets.length > 1 && (
-        <SegmentedControl
-          options={targets.map(value => ({
-            value,
-            label: strings.languages[value],
-          }))}
-          value={selectedLang}
-          onChange={setSelectedLang}
-        />
+        <LanguageToggle value={selectedLang} onChange={setSelectedLang} />
       )}
       <QueryView
         query={summaryQuery}
