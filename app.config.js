@@ -33,8 +33,8 @@ module.exports = ({projectRoot}) => {
       [
         'expo-audio',
         {
-          microphonePermission: false,
-          recordAudioAndroid: false,
+          microphonePermission:
+            'Ханзны дуудлагыг тань шалгахын тулд микрофон ашиглана.',
           enableBackgroundPlayback: false,
         },
       ],

@@ -9,4 +9,5 @@ jest.mock(
 
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({remove: jest.fn()})),
+  useNetworkState: () => ({isConnected: true}),
 }));

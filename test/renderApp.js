@@ -29,6 +29,7 @@ const createTestServices = database => ({
     playWord: jest.fn(),
     playSentence: jest.fn(),
     playClips: jest.fn(),
+    playRecording: jest.fn(),
     stopPlayback: jest.fn(),
   },
   billing: {
@@ -36,6 +37,12 @@ const createTestServices = database => ({
     onChange: () => ({remove: jest.fn()}),
   },
   country: {getCountryCode: async () => null},
+  recorder: {
+    recordClip: jest.fn(),
+    stopRecording: jest.fn(),
+    discardClip: jest.fn(),
+    openPermissionSettings: jest.fn(),
+  },
   sharing: {
     shareTextFile: jest.fn(async () => {}),
     shareView: jest.fn(async () => {}),

@@ -2,7 +2,9 @@ import {createAccountDatabases} from '../../src/services/accountDatabase';
 import {createAudioService} from '../../src/services/audio/audioService';
 import {clipPlayer} from '../../src/services/audio/clipPlayer';
 import {country} from './country';
+import {createRecorderService} from '../../src/services/audio/recorderService';
 import {installDictionary} from './dictionaryFile';
+import {browserMicrophone} from './microphone';
 import {browserVoice} from './systemVoice';
 import {sharing} from './sharing';
 import {tokenStorage} from './tokenStorage';
@@ -12,6 +14,7 @@ export const createBrowserServices = () => ({
   accountDatabases: createAccountDatabases(installDictionary),
   audio: createAudioService({systemVoice: browserVoice, clipPlayer}),
   country,
+  recorder: createRecorderService({microphone: browserMicrophone, clipPlayer}),
   sharing,
   tokenStorage,
 });

@@ -1,6 +1,8 @@
 import {createAccountDatabases} from './accountDatabase';
 import {createAudioService} from './audio/audioService';
 import {clipPlayer} from './audio/clipPlayer';
+import {microphone} from './audio/microphone';
+import {createRecorderService} from './audio/recorderService';
 import {systemVoice} from './audio/systemVoice';
 import {country} from './country';
 import {installDictionary} from './dictionaryFile';
@@ -12,6 +14,7 @@ export const createDeviceServices = () => ({
   accountDatabases: createAccountDatabases(installDictionary),
   audio: createAudioService({systemVoice, clipPlayer}),
   country,
+  recorder: createRecorderService({microphone, clipPlayer}),
   sharing,
   tokenStorage,
 });

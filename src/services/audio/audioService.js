@@ -68,5 +68,7 @@ export const createAudioService = ({systemVoice, clipPlayer}) => {
     /** `clipNames` are numbered syllables such as `ma3`. */
     playClips: clipNames =>
       playSound({sources: clipNames.map(name => syllableClips[name])}),
+
+    playRecording: uri => playSound({sources: [{uri}]}),
   };
 };
