@@ -7,6 +7,7 @@ import {ProfileScreen} from '../features/profile';
 import {ReviewScreen} from '../features/review';
 import {SignInCodeScreen, WelcomeScreen} from '../features/sign-in';
 import {WordDetailScreen} from '../features/word-detail';
+import {WritingScreen} from '../features/writing';
 import {ROUTES} from './routes';
 
 // Components by route name. The first of each map is its initial screen.
@@ -32,4 +33,5 @@ export const STACK_SCREENS = {
   [ROUTES.wordDetail]: WordDetailScreen,
   [ROUTES.games]: GamesScreen,
   [ROUTES.game]: GameScreen,
+  [ROUTES.writing]: WritingScreen,
 };

@@ -1,0 +1,38 @@
+import {useEffect, useEffectEvent} from 'react';
+import {
+  ReduceMotion,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import {Path} from 'react-native-svg';
+import {useShake} from '../../hooks/useShake';
+import {useColors} from '../../theme';
+import CharacterLayer from './CharacterLayer';
+import {formatPolyline} from './coordinates';
+
+const FADE_DELAY_MS = 900;
+
+/** Shakes in red on mount, then fades out. */
+const RejectedStroke = ({points}) => {
+  const colors = useColors();
+  const {shakeStyle, startShake} = useShake();
+  const opacity = useSharedValue(1);
+  const startAnimation = useEffectEvent(() => {
+    startShake();
+    opacity.set(withDelay(FADE_DELAY_MS, withTiming(0), ReduceMotion.Never));
+  });
+  useEffect(() => startAnimation(), []);
+  return (
+    <CharacterLayer style={[shakeStyle, {opacity}]}>
+      <Path
+        testID="rejected-stroke"
+        d={formatPolyline(points)}
+        fill="none"
+        stroke={colors.error}
+      />
+    </CharacterLayer>
+  );
+};
+
+export default RejectedStroke;
