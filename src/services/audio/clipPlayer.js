@@ -36,7 +36,10 @@ export const clipPlayer = {
 
   /** Plays expo-audio `sources` in order, until `signal` aborts. All load first, to avoid gaps. */
   playSources: async (sources, signal) => {
-    const players = sources.map(source => createAudioPlayer(source));
+    // By default iOS deactivates the session 100 ms after a pause, which would stop a new recording.
+    const players = sources.map(source =>
+      createAudioPlayer(source, {keepAudioSessionActive: true}),
+    );
     try {
       for (const player of players) {
         if (!signal.aborted) {

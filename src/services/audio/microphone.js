@@ -31,6 +31,7 @@ export const microphone = {
       interruptionMode: 'doNotMix',
     }),
 
+  // eslint-disable-next-line import/namespace -- The native module defines its classes at run time.
   createRecorder: () => new AudioModule.AudioRecorder(RECORDING_OPTIONS),
 
   createFilePart: async uri => ({uri, name: 'clip.m4a', type: 'audio/mp4'}),

@@ -1,8 +1,4 @@
-import {
-  AudioModule,
-  requestRecordingPermissionsAsync,
-  setAudioModeAsync,
-} from 'expo-audio';
+import {requestRecordingPermissionsAsync, setAudioModeAsync} from 'expo-audio';
 import {Platform} from 'react-native';
 import {clipPlayer} from './clipPlayer';
 import {microphone} from './microphone';
@@ -16,6 +12,7 @@ jest.mock('expo-audio', () => ({
 }));
 jest.useFakeTimers();
 
+const {AudioRecorder} = jest.requireMock('expo-audio').AudioModule;
 const CLIP_URI = 'file:///cache/recording.m4a';
 const nativeRecorder = {
   uri: CLIP_URI,
@@ -30,7 +27,7 @@ const onLevel = jest.fn();
 let service;
 
 beforeEach(() => {
-  AudioModule.AudioRecorder.mockImplementation(() => nativeRecorder);
+  AudioRecorder.mockImplementation(() => nativeRecorder);
   service = createRecorderService({
     microphone: {...microphone, deleteFile},
     clipPlayer,
@@ -50,7 +47,7 @@ const listRecordingModes = () =>
 
 test('the recorder is configured for mono AAC in an .m4a file', async () => {
   await recordFullClip();
-  expect(AudioModule.AudioRecorder.mock.calls[0][0]).toMatchObject({
+  expect(AudioRecorder.mock.calls[0][0]).toMatchObject({
     extension: '.m4a',
     numberOfChannels: 1,
     ...Platform.select({
