@@ -5,7 +5,7 @@ import {drawStrokes, MICROPHONE_OPTIONS, startWriting} from './support/writing';
 
 test.use(MICROPHONE_OPTIONS);
 
-test('a microphone recording survives a failed upload, scores 100 and syncs', async ({
+test('a microphone recording survives a failed upload, scores 100, plays back and syncs', async ({
   page,
 }) => {
   const {learner, characters} = await startWriting(page, '人');
@@ -16,6 +16,12 @@ test('a microphone recording survives a failed upload, scores 100 and syncs', as
   await pressButton(page, 'Дуудлага шалгах');
   await pressButton(page, 'Дахин илгээх');
   await expect(getText(page, '100 оноо')).toBeVisible();
+
+  const playbackRequest = page.waitForRequest(
+    request => request.resourceType() === 'media',
+  );
+  await pressButton(page, 'Өөрийн дуудлагыг сонсох');
+  expect((await playbackRequest).url()).toMatch(/^blob:/);
 
   await pressButton(page, 'Хаах');
   await expect

@@ -1,12 +1,22 @@
 import {reversePath} from '../../src/domain/strokeGeometry';
+import {buildWord, saveRecords} from '../../test/records';
 import {API_URL} from '../support/addresses';
-import {expect, getButton, getText, pressButton, test} from '../support/app';
+import {
+  expect,
+  getButton,
+  getText,
+  openApp,
+  pressButton,
+  test,
+} from '../support/app';
+import {createLearner} from '../support/devices';
 import {captureScreen} from '../support/screenshots';
 import {
   dragPointer,
   drawStroke,
   drawStrokes,
   MICROPHONE_OPTIONS,
+  openWordWriting,
   startWriting,
 } from '../support/writing';
 
@@ -90,4 +100,22 @@ test('pronunciation and summary', async ({page}) => {
   await captureScreen(page, 'writing/offline');
   await pressButton(page, 'Хаах');
   await captureScreen(page, 'writing/summary');
+});
+
+test('characters without stroke data', async ({page}) => {
+  const learner = await createLearner();
+  await saveRecords(learner.database, {
+    words: [
+      buildWord({headword: '牦牛', reading: 'máo niú', meaningMn: 'сарлаг'}),
+      buildWord({headword: '鹦鹉', reading: 'yīng wǔ', meaningMn: 'тоть'}),
+    ],
+  });
+  await learner.syncDatabase();
+  await openApp(page, learner);
+  await openWordWriting(page, '牦牛');
+  await captureScreen(page, 'writing/skipped-character');
+  await pressButton(page, 'Хаах');
+  await pressButton(page, 'Буцах');
+  await openWordWriting(page, '鹦鹉');
+  await captureScreen(page, 'writing/empty');
 });

@@ -2,7 +2,7 @@ import path from 'node:path';
 import {buildWritingQueue} from '../../src/db/writingCharacters';
 import {convertToCharacterPoint} from '../../src/features/writing/coordinates';
 import {findEntryId} from '../../test/database';
-import {getLabel, openApp, pressButton} from './app';
+import {getLabel, getText, openApp, openTab, pressButton} from './app';
 import {createLearner} from './devices';
 
 // assets/syllables/ren2.mp3 after 1 s of silence. Chromium's fake microphone reads only WAV.
@@ -36,6 +36,14 @@ export const startWriting = async (page, headword) => {
     now: Date.now(),
   });
   return {learner, characters};
+};
+
+/** Opens writing from the dictionary's first result for `headword`. */
+export const openWordWriting = async (page, headword) => {
+  await openTab(page, 'Толь');
+  await getLabel(page, 'Үг хайх').fill(headword);
+  await getText(page, headword).first().click();
+  await pressButton(page, 'Бичиж сурах');
 };
 
 /** Presses the pointer and moves it through `points`, which are in character coordinates. */

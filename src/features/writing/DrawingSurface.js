@@ -24,6 +24,7 @@ const DrawingSurface = ({size, isEnabled, onStroke}) => {
   const pathProps = useAnimatedProps(() => ({d: formatPolyline(points.get())}));
 
   const gesture = Gesture.Pan()
+    .withTestId('drawing-gesture')
     .enabled(isEnabled)
     .minDistance(1)
     .maxPointers(1)
@@ -53,7 +54,6 @@ const DrawingSurface = ({size, isEnabled, onStroke}) => {
         style={StyleSheet.absoluteFill}>
         <CharacterLayer style={{opacity}}>
           <AnimatedPath
-            testID="drawn-stroke"
             animatedProps={pathProps}
             fill="none"
             stroke={colors.heading}

@@ -1,15 +1,16 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {MAX_LEVEL_COUNT} from '../../services/audio/recorderService';
 import {RADIUS, useColors} from '../../theme';
 
 const BAR_WIDTH = 5;
-const MAX_BAR_HEIGHT = 32;
 
 /** One bar per level, from 0 to 1. The remaining bars show the remaining recording time. */
 const LevelMeter = ({levels}) => {
   const colors = useColors();
+  const height = useIsCompact() ? 32 : 88;
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, {height}]}>
       {Array.from({length: MAX_LEVEL_COUNT}, (_, index) => (
         <View
           key={index}
@@ -18,7 +19,7 @@ const LevelMeter = ({levels}) => {
             {
               backgroundColor:
                 index < levels.length ? colors.primary : colors.outline,
-              height: MAX_BAR_HEIGHT * (levels[index] ?? 0),
+              height: height * (levels[index] ?? 0),
             },
           ]}
         />
@@ -32,7 +33,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: 4,
-    height: MAX_BAR_HEIGHT,
     justifyContent: 'center',
   },
   bar: {borderRadius: RADIUS.pill, minHeight: BAR_WIDTH, width: BAR_WIDTH},

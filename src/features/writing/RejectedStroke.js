@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
+import {StyleSheet} from 'react-native';
 import {
   ReduceMotion,
   useSharedValue,
@@ -24,7 +25,7 @@ const RejectedStroke = ({points}) => {
   });
   useEffect(() => startAnimation(), []);
   return (
-    <CharacterLayer style={[shakeStyle, {opacity}]}>
+    <CharacterLayer style={[styles.layer, shakeStyle, {opacity}]}>
       <Path
         testID="rejected-stroke"
         d={formatPolyline(points)}
@@ -34,5 +35,10 @@ const RejectedStroke = ({points}) => {
     </CharacterLayer>
   );
 };
+
+const styles = StyleSheet.create({
+  // Above the DrawingSurface's fading copy of the same path.
+  layer: {zIndex: 1},
+});
 
 export default RejectedStroke;
