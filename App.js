@@ -1,8 +1,10 @@
 import {useFonts} from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import {useEffect} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {CrashScreen} from './src/features/crash';
 import RootNavigator from './src/navigation/RootNavigator';
 import {ServicesContext} from './src/services/ServicesContext';
 import {persistSession, restoreSession} from './src/services/session';
@@ -22,6 +24,16 @@ const App = ({services}) => {
     return persistSession(services.tokenStorage);
   }, [services]);
 
+  useEffect(() => {
+    if (!isSessionRestored) {
+      return;
+    }
+    services.crashReporter.setUserId(userId);
+    if (!userId) {
+      services.push.cancelReminders();
+    }
+  }, [services, isSessionRestored, userId]);
+
   if (!isSessionRestored || !(areFontsLoaded || fontError)) {
     return null;
   }
@@ -30,8 +42,12 @@ const App = ({services}) => {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <ThemeProvider>
-            {/* The key discards all cached data and screen state when the account changes. */}
-            <RootNavigator key={userId} userId={userId} />
+            <ErrorBoundary
+              FallbackComponent={CrashScreen}
+              onError={error => services.crashReporter.recordError(error)}>
+              {/* The key discards all cached data and screen state when the account changes. */}
+              <RootNavigator key={userId} userId={userId} />
+            </ErrorBoundary>
           </ThemeProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -1,4 +1,5 @@
 const path = require('node:path');
+const {isFirebaseConfigured, serviceFiles} = require('./firebase.config');
 const {version} = require('./package.json');
 
 const BRAND_COLOR = '#39B8FF';
@@ -18,11 +19,13 @@ module.exports = ({projectRoot}) => {
     icon: getImagePath('icon.png'),
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      googleServicesFile: serviceFiles.ios,
       config: {usesNonExemptEncryption: false},
       infoPlist: {NSLocationDefaultAccuracyReduced: true},
     },
     android: {
       package: APPLICATION_ID,
+      googleServicesFile: serviceFiles.android,
       blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION'],
       adaptiveIcon: {
         foregroundImage: getImagePath('adaptive-icon.png'),
@@ -30,6 +33,15 @@ module.exports = ({projectRoot}) => {
       },
     },
     plugins: [
+      ...(isFirebaseConfigured
+        ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+        : []),
+      // React Native Firebase resolves its iOS SDK with Swift Package Manager, which needs this.
+      ['expo-build-properties', {ios: {useFrameworks: 'dynamic'}}],
+      [
+        'expo-notifications',
+        {icon: getImagePath('notification-icon.png'), color: BRAND_COLOR},
+      ],
       [
         'expo-audio',
         {

@@ -7,8 +7,15 @@ import {createSessionApiClient} from '../src/services/session';
 import {API_URL} from './addresses';
 import {fakeBilling} from './billing.fake';
 import {createBrowserServices} from './browser/browserServices';
+import {crashReporterFake} from './crashReporter.fake';
+import {createPushFake} from './push.fake';
+
+// Global, so that the debugger's console and the end-to-end tests can reach it.
+globalThis.pushFake = createPushFake();
 
 const services = {
+  crashReporter: crashReporterFake,
+  push: globalThis.pushFake,
   apiClient: createSessionApiClient(API_URL),
   billing: fakeBilling,
   ...createDeviceServices(),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import App from '../App';
+import {createPushFake} from '../dev/push.fake';
 import {ApiError, OFFLINE_ERROR_CODE} from '../src/services/api/client';
 import {useSessionStore} from '../src/store/sessionStore';
 import {loadQueueState, saveQueueState} from '../src/sync/queueState';
@@ -18,7 +19,10 @@ const rejectAsOffline = () =>
   Promise.reject(new ApiError(OFFLINE_ERROR_CODE, 'no server in this test'));
 
 const createTestServices = database => ({
-  accountDatabases: {openDatabase: async () => database},
+  accountDatabases: {
+    openDatabase: async () => database,
+    deleteDatabase: jest.fn(),
+  },
   apiClient: Object.fromEntries(
     ['get', 'post', 'put', 'patch', 'delete'].map(method => [
       method,
@@ -32,6 +36,8 @@ const createTestServices = database => ({
     playRecording: jest.fn(),
     stopPlayback: jest.fn(),
   },
+  crashReporter: {recordError: jest.fn(), setUserId: jest.fn()},
+  push: createPushFake(),
   billing: {
     listUnfinishedPurchases: async () => [],
     onChange: () => ({remove: jest.fn()}),
@@ -44,6 +50,7 @@ const createTestServices = database => ({
     openPermissionSettings: jest.fn(),
   },
   sharing: {
+    deleteSharedFiles: jest.fn(),
     shareTextFile: jest.fn(async () => {}),
     shareView: jest.fn(async () => {}),
   },

@@ -1,6 +1,7 @@
 import {createAccountDatabases} from '../../src/services/accountDatabase';
 import {createAudioService} from '../../src/services/audio/audioService';
 import {clipPlayer} from '../../src/services/audio/clipPlayer';
+import {createPopupAuthBrowser} from './authBrowser';
 import {country} from './country';
 import {createRecorderService} from '../../src/services/audio/recorderService';
 import {installDictionary} from './dictionaryFile';
@@ -13,6 +14,7 @@ import {tokenStorage} from './tokenStorage';
 export const createBrowserServices = () => ({
   accountDatabases: createAccountDatabases(installDictionary),
   audio: createAudioService({systemVoice: browserVoice, clipPlayer}),
+  authBrowser: createPopupAuthBrowser(),
   country,
   recorder: createRecorderService({microphone: browserMicrophone, clipPlayer}),
   sharing,

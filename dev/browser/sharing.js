@@ -13,6 +13,7 @@ export const sharing = {
       fileName,
       URL.createObjectURL(new Blob([text], {type: mimeType})),
     ),
+  deleteSharedFiles: () => {},
   shareView: async viewRef =>
     downloadFile('toti.png', await captureRef(viewRef, {result: 'data-uri'})),
 };

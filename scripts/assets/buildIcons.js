@@ -27,14 +27,30 @@ const createLogoSvg = ({scale, background}) => {
     </svg>`;
 };
 
+// Android draws only the alpha channel of a notification icon, so the white of the eye is cut out.
+const createSilhouetteSvg = () => {
+  const mask = readFileSync(MASCOT_PATH, 'utf8').replace(
+    /#[0-9A-F]{6}/g,
+    color => (color === LIGHT_COLORS.white ? 'black' : 'white'),
+  );
+  return `
+    <svg xmlns="http://www.w3.org/2000/svg" width="96" height="96">
+      <mask id="mascot">${mask}</mask>
+      <rect width="96" height="96" fill="white" mask="url(#mascot)"/>
+    </svg>`;
+};
+
+const writePng = (filePath, svg) => {
+  const renderer = new Resvg(svg, {font: {loadSystemFonts: false}});
+  writeFileSync(filePath, renderer.render().asPng());
+};
+
 export const buildIcons = outputDirectory => {
   for (const image of IMAGES) {
-    const renderer = new Resvg(createLogoSvg(image), {
-      font: {loadSystemFonts: false},
-    });
-    writeFileSync(
-      path.join(outputDirectory, image.name),
-      renderer.render().asPng(),
-    );
+    writePng(path.join(outputDirectory, image.name), createLogoSvg(image));
   }
+  writePng(
+    path.join(outputDirectory, 'notification-icon.png'),
+    createSilhouetteSvg(),
+  );
 };

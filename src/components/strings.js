@@ -3,6 +3,11 @@ export default {
   back: 'Буцах',
   cancel: 'Болих',
   close: 'Хаах',
+  legalTitles: {
+    terms: 'Үйлчилгээний нөхцөл',
+    privacy: 'Нууцлал',
+    credits: 'Эх сурвалж, талархал',
+  },
   listen: 'Дуудлага сонсох',
   listenToExample: 'Жишээ сонсох',
   loading: 'Ачаалж байна',
@@ -26,6 +31,12 @@ export default {
   playbackFailed: 'Дуу тоглуулж чадсангүй',
   playbackFailedHint: 'Дуу гаргаж буй өөр апп байвал хаагаад дахин оролдоорой.',
   progress: 'Явц',
+  reminderBanner: {
+    allow: 'Нээх',
+    denied: 'Мэдэгдэл хаалттай тул сануулга ирэхгүй.',
+    deniedBeforeStudy:
+      'Мэдэгдэл хаалттай байна. Өнөөдөр давтахаа бүү мартаарай.',
+  },
   retry: 'Дахин оролдох',
   syncNow: 'Одоо илгээх',
   // iOS has no Mongolian interface, so its menu names are given in English.

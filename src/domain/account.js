@@ -33,5 +33,11 @@ export const suggestUsername = random => {
   return `${stem}_${10000 + Math.floor(random() * 90000)}`;
 };
 
+/** Returns the provider of a `<provider>:<subject>` authId, or null for an e-mail address. */
+export const getProviderName = authId => {
+  const match = /^(\w)(\w*):/.exec(authId);
+  return match && match[1].toUpperCase() + match[2];
+};
+
 export const hasPremium = (user, now) =>
   user.premiumUntil !== null && Date.parse(user.premiumUntil) > now;

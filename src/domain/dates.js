@@ -16,6 +16,10 @@ export const getDeviceTimezone = () => dayjs.tz.guess();
 
 export const getLocalDate = time => dayjs(time).format(DATE_FORMAT);
 
+/** Returns the time at which the clock shows HH:mm `clockTime` on `localDate`. */
+export const getLocalTime = (localDate, clockTime) =>
+  dayjs(`${localDate}T${clockTime}`).valueOf();
+
 export const getLocalHour = time => dayjs(time).hour();
 
 export const getStartOfDay = time => dayjs(time).startOf('day').valueOf();

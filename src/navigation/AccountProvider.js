@@ -8,15 +8,15 @@ import {AccountContext} from '../hooks/useAccount';
 import {useDateChange} from '../hooks/useDateChange';
 import {invalidateLocalQueries} from '../hooks/useLocalQuery';
 import {createSettingsQuery, useSettings} from '../hooks/useSettings';
+import {deleteLocalAccountData} from '../services/accountCleanup';
+import {ACCOUNT_DELETED_CODE} from '../services/api/account';
 import {useServices} from '../services/ServicesContext';
+import {useSessionStore} from '../store/sessionStore';
 import {useUiStore} from '../store/uiStore';
 import {startAccountSync} from '../sync/accountSync';
 
-const openAccount = async (
-  userId,
-  {accountDatabases, apiClient},
-  queryClient,
-) => {
+const openAccount = async (userId, services, queryClient) => {
+  const {accountDatabases, apiClient} = services;
   const database = await accountDatabases.openDatabase(userId);
   await queryClient.fetchQuery(createSettingsQuery(database));
   const {requestSync, stopSync} = startAccountSync({
@@ -25,8 +25,13 @@ const openAccount = async (
     onSettled: () => invalidateLocalQueries(queryClient),
   });
   const closeAccount = async () => {
+    const {signOutCode} = useSessionStore.getState();
     await stopSync();
-    await database.closeAsync();
+    if (signOutCode === ACCOUNT_DELETED_CODE) {
+      await deleteLocalAccountData(services, {userId, database});
+    } else {
+      await database.closeAsync();
+    }
   };
   return {database, requestSync, closeAccount};
 };

@@ -1,6 +1,7 @@
 import {DictionaryScreen} from '../features/dictionary';
 import {GameScreen, GamesScreen} from '../features/games';
 import {HomeScreen} from '../features/home';
+import {LegalScreen} from '../features/legal';
 import {OnboardingScreen} from '../features/onboarding';
 import {PaywallScreen} from '../features/paywall';
 import {ProfileScreen} from '../features/profile';
@@ -15,6 +16,7 @@ import {ROUTES} from './routes';
 export const SIGNED_OUT_SCREENS = {
   [ROUTES.welcome]: WelcomeScreen,
   [ROUTES.signInCode]: SignInCodeScreen,
+  [ROUTES.legal]: LegalScreen,
 };
 
 export const ONBOARDING_SCREENS = {
@@ -28,6 +30,7 @@ export const TAB_SCREENS = {
 };
 
 export const STACK_SCREENS = {
+  [ROUTES.legal]: LegalScreen,
   [ROUTES.paywall]: PaywallScreen,
   [ROUTES.review]: ReviewScreen,
   [ROUTES.wordDetail]: WordDetailScreen,

@@ -1,4 +1,4 @@
-import {openDatabaseAsync} from 'expo-sqlite';
+import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
 import {prepareDatabase} from '../db/prepareDatabase';
 
 const getDatabaseName = userId => `account-${userId}.db`;
@@ -13,4 +13,7 @@ export const createAccountDatabases = installDictionary => ({
     await prepareDatabase(database, dictionaryPath);
     return database;
   },
+
+  /** The database must be closed. */
+  deleteDatabase: userId => deleteDatabaseAsync(getDatabaseName(userId)),
 });

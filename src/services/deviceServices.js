@@ -4,6 +4,7 @@ import {clipPlayer} from './audio/clipPlayer';
 import {microphone} from './audio/microphone';
 import {createRecorderService} from './audio/recorderService';
 import {systemVoice} from './audio/systemVoice';
+import {createAuthBrowser} from './authBrowser';
 import {country} from './country';
 import {installDictionary} from './dictionaryFile';
 import {sharing} from './sharing';
@@ -13,6 +14,7 @@ import {tokenStorage} from './tokenStorage';
 export const createDeviceServices = () => ({
   accountDatabases: createAccountDatabases(installDictionary),
   audio: createAudioService({systemVoice, clipPlayer}),
+  authBrowser: createAuthBrowser(),
   country,
   recorder: createRecorderService({microphone, clipPlayer}),
   sharing,

@@ -22,3 +22,8 @@ export const loadQueueState = async ({database, storage}) => {
 
 export const saveQueueState = (storage, {databaseId, ...state}) =>
   storage.setItem(getStorageKey(databaseId), JSON.stringify(state));
+
+export const deleteQueueState = async ({database, storage}) => {
+  const {databaseId} = await getSyncMetadata(database);
+  await storage.removeItem(getStorageKey(databaseId));
+};

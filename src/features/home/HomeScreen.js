@@ -1,4 +1,5 @@
 import QueryView from '../../components/QueryView';
+import ReminderBanner from '../../components/ReminderBanner';
 import Screen from '../../components/Screen';
 import SyncBanner from '../../components/SyncBanner';
 import {getHomeSummary} from '../../db/homeSummary';
@@ -26,6 +27,7 @@ const HomeScreen = () => {
               <CaughtUpHero />
             )}
             <SyncBanner />
+            <ReminderBanner />
             <WeekCard week={week} />
             <Shortcuts />
             <LevelProgressCard levels={levels} />

@@ -8,7 +8,7 @@ import strings from './strings';
 const WelcomeHero = () => {
   const colors = useColors();
   const isCompact = useIsCompact();
-  const logoSize = isCompact ? 112 : 220;
+  const logoSize = isCompact ? 96 : 220;
   return (
     <View style={styles.hero}>
       <View

@@ -7,6 +7,8 @@ import {ROUTES} from '../../navigation/routes';
 import {useSessionStore} from '../../store/sessionStore';
 import {GAP, PAGE_MARGIN, RADIUS, useColors} from '../../theme';
 import EmailForm from './EmailForm';
+import SocialSignIn from './SocialSignIn';
+import TermsNotice from './TermsNotice';
 import WelcomeHero from './WelcomeHero';
 
 const WelcomeScreen = ({navigation}) => {
@@ -40,6 +42,8 @@ const WelcomeScreen = ({navigation}) => {
               navigation.navigate(ROUTES.signInCode, {email})
             }
           />
+          <SocialSignIn />
+          <TermsNotice />
         </ScrollView>
       </KeyboardAvoidingView>
     </LinearGradient>

@@ -12,5 +12,8 @@ export default {
   codeResent: 'Шинэ код илгээлээ.',
   signIn: 'Нэвтрэх',
   resendCode: 'Шинэ код авах',
+  or: 'эсвэл',
+  termsNotice: 'Нэвтэрснээр та эдгээрийг зөвшөөрнө:',
+  formatProvider: name => `${name} бүртгэлээр нэвтрэх`,
   formatResendDelay: seconds => `Шинэ код авах (${seconds} сек)`,
 };

@@ -1,0 +1,28 @@
+import {useNavigation} from '@react-navigation/native';
+import ListRow from '../../components/ListRow';
+import {getLocalDate} from '../../domain/dates';
+import {useIsPremium} from '../../hooks/useIsPremium';
+import {ROUTES} from '../../navigation/routes';
+import {useSessionStore} from '../../store/sessionStore';
+import strings from './strings';
+
+const SubscriptionRow = () => {
+  const navigation = useNavigation();
+  const isPremium = useIsPremium();
+  const premiumUntil = useSessionStore(state => state.user?.premiumUntil);
+  return (
+    <ListRow
+      icon="crown"
+      color="yellow"
+      title={strings.premium}
+      description={
+        isPremium
+          ? strings.formatPremiumUntil(getLocalDate(Date.parse(premiumUntil)))
+          : strings.premiumOffer
+      }
+      onPress={() => navigation.navigate(ROUTES.paywall)}
+    />
+  );
+};
+
+export default SubscriptionRow;

@@ -1,0 +1,47 @@
+import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
+import {openSqlite} from '../../test/database';
+import {MIGRATIONS} from '../db/migrations';
+import {createAccountDatabases} from './accountDatabase';
+
+jest.mock('expo-sqlite', () => ({
+  deleteDatabaseAsync: jest.fn(),
+  openDatabaseAsync: jest.fn(),
+}));
+
+const {openDatabase, deleteDatabase} = createAccountDatabases(
+  async () => ':memory:',
+);
+
+const getOpenedFileName = async userId => {
+  await openDatabase(userId);
+  return openDatabaseAsync.mock.lastCall[0];
+};
+
+beforeEach(() => {
+  openDatabaseAsync.mockImplementation(async () => openSqlite());
+});
+
+test('an opened database is migrated', async () => {
+  const database = await openDatabase('first');
+  expect(await database.getFirstAsync('PRAGMA user_version')).toEqual({
+    user_version: MIGRATIONS.length,
+  });
+});
+
+test('an opened database has the dictionary attached', async () => {
+  const database = await openDatabase('first');
+  const schemas = await database.getAllAsync('PRAGMA database_list');
+  expect(schemas.map(schema => schema.name)).toContain('dictionary');
+});
+
+test('each account has its own file', async () => {
+  expect(await getOpenedFileName('first')).not.toBe(
+    await getOpenedFileName('second'),
+  );
+});
+
+test("deleteDatabase deletes the account's file", async () => {
+  const expectedName = await getOpenedFileName('first');
+  await deleteDatabase('first');
+  expect(deleteDatabaseAsync).toHaveBeenCalledWith(expectedName);
+});
