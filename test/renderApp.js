@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import App from '../App';
 import {createPushFake} from '../dev/push.fake';
 import {ApiError, OFFLINE_ERROR_CODE} from '../src/services/api/client';
@@ -74,6 +74,8 @@ export const renderApp = async ({
     token: user && 'test-token',
   });
   render(<App services={services} />);
+  // Flushes the asynchronous restore of the session.
+  await act(async () => {});
   return {database, services};
 };
 
