@@ -11,7 +11,7 @@ const PLATFORM_INDEPENDENT_DIRECTORIES = [
   'src/services/api',
 ].map(directory => `<rootDir>/${directory}/`);
 const ES_MODULE_PACKAGES =
-  'marked|github-slugger|@jsamr|@shopify/flash-list|uuid';
+  'marked|github-slugger|@jsamr|@rapideditor|@shopify/flash-list|uuid';
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/scripts'],
@@ -29,6 +29,7 @@ const createPlatformProject = platform => ({
   ],
   setupFilesAfterEnv: ['<rootDir>/test/testingLibrarySetup.js'],
   testPathIgnorePatterns: PLATFORM_INDEPENDENT_DIRECTORIES,
+  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
   ),

@@ -7,7 +7,7 @@ from app.main import create_app
 from app.services import create_services
 from app.worker import create_worker
 from dev import logins, subscriptions
-from dev.settings import BUNDLER_PORT, create_dev_settings
+from dev.settings import APP_ORIGINS, create_dev_settings
 
 settings = create_dev_settings()
 services = create_services(settings)
@@ -18,7 +18,7 @@ app.include_router(logins.router)
 app.include_router(subscriptions.router)
 app.add_middleware(
     CORSMiddleware,
-    allow_origins=[f"http://localhost:{BUNDLER_PORT}", f"http://127.0.0.1:{BUNDLER_PORT}"],
+    allow_origins=APP_ORIGINS,
     allow_methods=["*"],
     allow_headers=["*"],
     expose_headers=[RENEWED_TOKEN_HEADER],

@@ -18,6 +18,7 @@ STAND_IN_PORT = BUNDLER_PORT + 2
 SMTP_PORT = BUNDLER_PORT + 3
 # Social sign-in opens this host in the browser. For a phone, set it to this machine's LAN address.
 BROWSER_HOST = os.environ.get("DEV_HOST", "127.0.0.1")
+APP_ORIGINS = [f"http://localhost:{BUNDLER_PORT}", f"http://127.0.0.1:{BUNDLER_PORT}"]
 STAND_IN_URL = f"http://127.0.0.1:{STAND_IN_PORT}"
 
 

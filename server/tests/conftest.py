@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 from fastapi.testclient import TestClient
 from sqlmodel import SQLModel
@@ -72,3 +74,15 @@ def create_client(app, session, settings):
 @pytest.fixture
 def client(create_client):
     return create_client("learner@example.com")
+
+
+@pytest.fixture
+def replace_services(app):
+    """Return a function that replaces the named services until the test ends."""
+    original_services = app.state.services
+
+    def set_services(**services):
+        app.state.services = replace(app.state.services, **services)
+
+    yield set_services
+    app.state.services = original_services

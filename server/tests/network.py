@@ -1,4 +1,9 @@
 import socket
+from contextlib import contextmanager
+from threading import Thread
+
+import uvicorn
+from fastapi import FastAPI
 
 
 def find_free_port():
@@ -8,3 +13,18 @@ def find_free_port():
 
 def get_error(response):
     return response.status_code, response.json()["code"]
+
+
+@contextmanager
+def serve_routers(*routers):
+    """Serve `routers` on a free port, and yield the base URL."""
+    app = FastAPI()
+    for router in routers:
+        app.include_router(router)
+    server = uvicorn.Server(uvicorn.Config(app, log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        thread = Thread(target=server.run, args=([listener],))
+        thread.start()
+        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+        server.should_exit = True
+        thread.join()

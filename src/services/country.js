@@ -20,7 +20,7 @@ const getCoarsePosition = () =>
 const findCountryCode = ({longitude, latitude}) => {
   // Required on use, because the package indexes its borders when it loads.
   const {iso1A2Code} = require('@rapideditor/country-coder');
-  return iso1A2Code([longitude, latitude], {level: 'territory'});
+  return iso1A2Code([longitude, latitude]);
 };
 
 export const country = {

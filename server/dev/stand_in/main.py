@@ -4,8 +4,9 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from starlette.middleware.cors import CORSMiddleware
 
-from dev.settings import SMTP_PORT
+from dev.settings import APP_ORIGINS, SMTP_PORT
 from dev.stand_in import app_store, google_play, language_model, mailbox, oauth, purchases
 
 
@@ -22,3 +23,4 @@ app.include_router(purchases.router)
 app.include_router(app_store.router)
 app.include_router(google_play.router)
 app.include_router(language_model.router)
+app.add_middleware(CORSMiddleware, allow_origins=APP_ORIGINS, allow_methods=["*"])

@@ -1,9 +1,11 @@
 import Banner from '../../components/Banner';
 import Hero from '../../components/Hero';
+import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
 import {useServices} from '../../services/ServicesContext';
 import Benefits from './Benefits';
 import {formatDate} from './formatDate';
+import {openStorePage} from './openStorePage';
 import strings from './strings';
 
 const Offer = ({reason = 'default', subscription}) => {
@@ -14,8 +16,14 @@ const Offer = ({reason = 'default', subscription}) => {
       {subscription?.status === 'expired' && (
         <Banner
           icon="calendar-remove"
-          message={strings.formatExpired(formatDate(subscription.expiresAt))}
-        />
+          message={strings.formatExpired(formatDate(subscription.expiresAt))}>
+          <IconButton
+            icon="open-in-new"
+            label={strings.manage}
+            color="text"
+            onPress={() => openStorePage(subscription)}
+          />
+        </Banner>
       )}
       <Hero title={title}>
         <Text size={14} color="onAccent">

@@ -1,11 +1,12 @@
+import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import {useIsPremium} from '../../hooks/useIsPremium';
 import {showToast} from '../../store/uiStore';
 import CheckoutPanel from './CheckoutPanel';
 import LegalLinks from './LegalLinks';
-import ManageButton from './ManageButton';
 import Offer from './Offer';
+import {openStorePage} from './openStorePage';
 import strings from './strings';
 import SubscriptionDetails from './SubscriptionDetails';
 import {useCheckout} from './useCheckout';
@@ -30,7 +31,15 @@ const PaywallScreen = ({navigation, route}) => {
     return (
       <Screen
         header={header}
-        footer={subscription && <ManageButton store={subscription.store} />}>
+        footer={
+          subscription && (
+            <Button
+              icon="open-in-new"
+              label={strings.manage}
+              onPress={() => openStorePage(subscription)}
+            />
+          )
+        }>
         <SubscriptionDetails query={subscriptionQuery} />
         <LegalLinks />
       </Screen>
