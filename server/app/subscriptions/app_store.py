@@ -82,6 +82,7 @@ def convert_transaction(item: LastTransaction) -> StorePurchase:
 class AppStoreClient:
     def __init__(self, settings: AppStoreSettings) -> None:
         self._settings = settings
+        self._signing_key = jwt.Key.load(settings.private_key.get_secret_value(), "ES256")
         self._http_client = httpx2.Client(timeout=STORE_TIMEOUT_SECONDS)
 
     def fetch_purchase(self, purchase_token: str) -> StorePurchase:
@@ -121,5 +122,4 @@ class AppStoreClient:
             "aud": "appstoreconnect-v1",
             "bid": settings.bundle_id,
         }
-        private_key = settings.private_key.get_secret_value()
-        return jwt.encode(claims, private_key, "ES256", headers={"kid": settings.key_id})
+        return jwt.encode(claims, self._signing_key, "ES256", headers={"kid": settings.key_id})

@@ -4,6 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from authlib.integrations.httpx_client import AssertionClient
+from joserfc.jwk import RSAKey
 from pydantic import Field
 
 from app.errors import ApiError
@@ -68,7 +69,7 @@ class GooglePlayClient:
             issuer=settings.client_email,
             subject=None,
             claims={"scope": OAUTH_SCOPE},
-            key=settings.private_key.get_secret_value(),
+            key=RSAKey.import_key(settings.private_key.get_secret_value()),
             alg="RS256",
             timeout=STORE_TIMEOUT_SECONDS,
         )

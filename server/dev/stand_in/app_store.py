@@ -12,7 +12,7 @@ from dev.stand_in.purchases import GRACE_PERIOD, Purchase, purchases_by_token
 from dev.store_settings import APPLICATION_ID
 
 MAX_TOKEN_LIFETIME_SECONDS = 3600
-SIGNING_KEY = ec.generate_private_key(ec.SECP256R1())
+SIGNING_KEY = jwt.Key.load(ec.generate_private_key(ec.SECP256R1()), "ES256")
 STATUS_CODES = {"active": 1, "cancelled": 1, "expired": 2, "on_hold": 3, "grace": 4, "refunded": 5}
 
 router = APIRouter(prefix="/app-store")

@@ -1,0 +1,69 @@
+import {validatePurchase} from '../../src/services/api/subscriptions';
+import {API_URL} from '../support/addresses';
+import {expect, getText, pressButton, test} from '../support/app';
+import {
+  changePurchaseState,
+  createLearnerAtGameLimit,
+  createStorePurchase,
+  openPaywall,
+  setBillingOutcome,
+  VALIDATION_URL,
+} from '../support/billing';
+import {openHub} from '../support/games';
+import {captureScreen} from '../support/screenshots';
+
+const captureState = async (page, name, expectedText) => {
+  await expect(getText(page, expectedText)).toBeVisible();
+  await captureScreen(page, `paywall/${name}`);
+};
+
+test('offer', async ({page}) => {
+  await openPaywall(page, await createLearnerAtGameLimit());
+  await captureState(page, 'offer', 'AI тайлбар');
+  await pressButton(page, 'Худалдан авалт сэргээх');
+  await captureState(page, 'nothing-to-restore', /олдсонгүй/);
+  for (const [outcome, expectedText] of [
+    ['cancelled', /цуцаллаа/],
+    ['pending', /хүлээгдэж/],
+    ['failed', /амжилтгүй/],
+  ]) {
+    await setBillingOutcome(page, outcome);
+    await pressButton(page, 'Худалдан авах');
+    await captureState(page, outcome, expectedText);
+  }
+  await setBillingOutcome(page, 'purchased');
+  await page.route(VALIDATION_URL, route => route.abort());
+  await pressButton(page, 'Дахин оролдох');
+  await captureState(page, 'unconfirmed', /^Сүлжээ байхгүй/);
+  await page.unroute(VALIDATION_URL);
+  await pressButton(page, 'Дахин оролдох');
+  await captureState(page, 'activated', 'Премиум эрх тань нээгдлээ');
+});
+
+test('loading and offline', async ({page}) => {
+  const heldRoute = new Promise(resolve =>
+    page.route(`${API_URL}/subscription`, resolve),
+  );
+  await openHub(page, await createLearnerAtGameLimit());
+  await pressButton(page, /Хос тааруулах/);
+  await captureState(page, 'loading', 'Тоть Премиум');
+  await (await heldRoute).abort();
+  await captureState(page, 'offline', 'Сүлжээ байхгүй');
+});
+
+for (const [state, expectedText] of [
+  ['active', 'Автоматаар сунгана'],
+  ['cancelled', 'Сунгалтыг цуцалсан'],
+  ['grace', 'Төлбөр хоцорсон'],
+  ['expired', /^Премиум эрх тань .* дууссан/],
+]) {
+  test(`${state} subscription`, async ({page}) => {
+    const learner = await createLearnerAtGameLimit();
+    await openHub(page, learner);
+    const purchase = await createStorePurchase(page, learner);
+    await validatePurchase(learner.apiClient, purchase);
+    await changePurchaseState(page, learner, purchase, state);
+    await pressButton(page, /Хос тааруулах/);
+    await captureState(page, `subscription-${state}`, expectedText);
+  });
+}
