@@ -1,8 +1,8 @@
 from collections.abc import Iterable
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Engine, Table, any_, literal
-from sqlmodel import Session, SQLModel, create_engine
+from sqlalchemy import ARRAY, ColumnElement, Engine, Table, any_, func, literal
+from sqlmodel import Session, SQLModel, create_engine, select
 
 POOL_SIZE = 20
 
@@ -20,6 +20,11 @@ def create_database_engine(database_url: str) -> Engine:
 
 def create_session(engine: Engine) -> Session:
     return Session(engine, expire_on_commit=False)
+
+
+def acquire_advisory_lock(session: Session, key: str) -> None:
+    """Wait for the lock named `key`, and hold it until the transaction ends."""
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
 def get_table(model: type[SQLModel]) -> Table:

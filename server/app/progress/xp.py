@@ -16,7 +16,11 @@ MAX_GAME_XP = 20
 
 
 def select_xp_events(user_id: UUID, local_dates: Collection[date]) -> Subquery:
-    """Select `(local_date, at, xp)` for each card, game and character studied on `local_dates`."""
+    """Select a row for each card, game and character studied on `local_dates`.
+
+    The columns are `local_date`, `at`, `xp`, `kind` (new_card, review, game or character) and
+    `subject` (the card id, game name or character).
+    """
 
     def match_live_rows(table: Table) -> ColumnElement[bool]:
         return and_(
@@ -34,13 +38,36 @@ def select_xp_events(user_id: UUID, local_dates: Collection[date]) -> Subquery:
         )
         .scalar_subquery()
     )
-    card_xp = case((first_review_date == logs.c.local_date, NEW_CARD_XP), else_=REVIEW_XP)
-    return union_all(
-        select(logs.c.local_date, func.min(logs.c.reviewed_at).label("at"), card_xp.label("xp"))
+    card_days = (
+        select(
+            logs.c.local_date,
+            logs.c.card_id,
+            func.min(logs.c.reviewed_at).label("at"),
+            (first_review_date == logs.c.local_date).label("is_new"),
+        )
         .where(match_live_rows(logs))
-        .group_by(logs.c.local_date, logs.c.card_id),
-        select(games.c.local_date, games.c.at, games.c.xp).where(match_live_rows(games)),
-        select(attempts.c.local_date, func.min(attempts.c.at), literal(CHARACTER_XP))
+        .group_by(logs.c.local_date, logs.c.card_id)
+        .subquery()
+    )
+    card_events = select(
+        card_days.c.local_date,
+        card_days.c.at,
+        case((card_days.c.is_new, NEW_CARD_XP), else_=REVIEW_XP).label("xp"),
+        case((card_days.c.is_new, "new_card"), else_="review").label("kind"),
+        card_days.c.card_id.label("subject"),
+    )
+    game_events = select(
+        games.c.local_date, games.c.at, games.c.xp, literal("game"), games.c.game
+    ).where(match_live_rows(games))
+    character_events = (
+        select(
+            attempts.c.local_date,
+            func.min(attempts.c.at),
+            literal(CHARACTER_XP),
+            literal("character"),
+            attempts.c.char,
+        )
         .where(match_live_rows(attempts))
-        .group_by(attempts.c.local_date, attempts.c.char),
-    ).subquery()
+        .group_by(attempts.c.local_date, attempts.c.char)
+    )
+    return union_all(card_events, game_events, character_events).subquery()

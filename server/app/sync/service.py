@@ -2,6 +2,8 @@ from sqlmodel import Session
 
 from app.clock import get_current_time, to_epoch_ms
 from app.errors import ApiError
+from app.leagues.membership import update_membership
+from app.leagues.weekly_xp import overlaps_week
 from app.progress.service import list_affected_dates, update_daily_totals
 from app.sync.pull import find_page_end, list_page_rows, list_rows_by_id
 from app.sync.push import store_changes
@@ -21,10 +23,14 @@ def exchange_changes(session: Session, user: User, request: SyncRequest) -> Sync
         message = f"cursor must be at most {previous_sequence}; got {request.cursor}"
         raise ApiError(409, "cursor_ahead", message)
 
-    now_ms = to_epoch_ms(get_current_time())
+    now = get_current_time()
+    now_ms = to_epoch_ms(now)
     push_result = store_changes(session, user, request.changes, now_ms)
     if affected_dates := list_affected_dates(session, user.id, push_result.stored_ids):
         update_daily_totals(session, user, affected_dates)
+    # An own word can arrive after its review logs, which count in the league only once it exists.
+    if overlaps_week(affected_dates, now) or push_result.stored_ids.get("words"):
+        update_membership(session, user, now)
 
     page_end = find_page_end(session, user.id, request.cursor, previous_sequence)
     changes = {}

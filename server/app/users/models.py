@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger
+from sqlalchemy import BigInteger, Column, String
 from sqlmodel import Field, SQLModel
 
 from app.clock import get_current_time
@@ -15,8 +15,8 @@ class User(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     # The lower-case e-mail address, or `<provider>:<subject>` when a provider verified none.
     auth_id: str = Field(unique=True)
-    # None until onboarding is complete.
-    username: str | None = Field(default=None, unique=True)
+    # None until onboarding is complete. Byte order lets the unique index serve prefix search.
+    username: str | None = Field(default=None, sa_column=Column(String(collation="C"), unique=True))
     display_language: str = "mn"
     league_tier: int = 1
     premium_until: datetime | None = None

@@ -1,0 +1,65 @@
+"""The XP that counts in a league: a week's XP events, less those that study cannot produce."""
+
+from datetime import date, datetime, timedelta
+
+from sqlalchemy import exists, func, or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlmodel import Session, col
+
+from app.clock import to_epoch_ms
+from app.dictionary.models import DictEntry
+from app.leagues.rules import WEEK, get_start_time, get_week_start
+from app.progress.xp import CHARACTER_XP, MAX_GAME_XP, NEW_CARD_XP, REVIEW_XP, select_xp_events
+from app.users.models import User
+from app.words.models import Word
+
+# Covers a phone whose clock was set for a neighbouring timezone.
+MAX_CLOCK_LEAD = timedelta(hours=2)
+
+# By event kind, for each local date of study, so that a week offline loses nothing.
+# The app itself allows 50 new cards a day, and 3 games without premium.
+FREE_DAILY_XP_LIMITS = {
+    "new_card": 50 * NEW_CARD_XP,
+    "review": 1000 * REVIEW_XP,
+    "character": 200 * CHARACTER_XP,
+    "game": 3 * MAX_GAME_XP,
+}
+PREMIUM_DAILY_XP_LIMITS = FREE_DAILY_XP_LIMITS | {"game": 50 * MAX_GAME_XP}
+
+
+def list_local_dates(week_start: date) -> list[date]:
+    """List the dates that overlap the league week in some timezone."""
+    return [week_start + timedelta(days=offset) for offset in range(-1, WEEK.days + 1)]
+
+
+def overlaps_week(local_dates: set[date], now: datetime) -> bool:
+    return not local_dates.isdisjoint(list_local_dates(get_week_start(now)))
+
+
+def calculate_weekly_xp(session: Session, user: User, now: datetime) -> int:
+    week_start = get_week_start(now)
+    start_time = get_start_time(week_start)
+    end_time = min(start_time + WEEK, now + MAX_CLOCK_LEAD)
+    all_events = select_xp_events(user.id, list_local_dates(week_start))
+    # A record replayed under a new id or local date has the same subject and time.
+    events = (
+        select(all_events)
+        .where(all_events.c.at >= to_epoch_ms(start_time), all_events.c.at < to_epoch_ms(end_time))
+        .ext(distinct_on(all_events.c.at, all_events.c.subject))
+        .order_by(all_events.c.at, all_events.c.subject, all_events.c.local_date, all_events.c.xp)
+        .subquery()
+    )
+    has_known_subject = or_(
+        events.c.kind.in_(["game", "character"]),
+        exists().where(events.c.subject == DictEntry.id),
+        # A deleted word keeps its row, and so its XP.
+        exists().where(events.c.subject == Word.id, col(Word.user_id) == user.id),
+    )
+    daily_totals = session.connection().execute(
+        select(events.c.kind, func.sum(events.c.xp))
+        .where(has_known_subject)
+        .group_by(events.c.local_date, events.c.kind)
+    )
+    had_premium = user.premium_until is not None and user.premium_until > start_time
+    limits = PREMIUM_DAILY_XP_LIMITS if had_premium else FREE_DAILY_XP_LIMITS
+    return sum(min(int(xp), limits[kind]) for kind, xp in daily_totals)
