@@ -12,6 +12,7 @@ from app.oauth.router import router as oauth_router
 from app.posts.router import router as posts_router
 from app.push.router import router as push_router
 from app.reels.router import router as reels_router
+from app.readings.router import router as readings_router
 from app.speech.router import router as speech_router
 from app.subscriptions.router import router as subscriptions_router
 from app.sync.router import router as sync_router
@@ -24,6 +25,7 @@ api_router = APIRouter(
 api_router.include_router(ai_router)
 api_router.include_router(auth_router)
 api_router.include_router(health_router)
+api_router.include_router(readings_router)
 api_router.include_router(speech_router)
 api_router.include_router(oauth_router)
 api_router.include_router(push_router)
