@@ -38,7 +38,10 @@ export const writeGroup = async (database, {name, lang}) => {
   return id;
 };
 
-/** Appends the `cardIds` that the group lacks, in order. The caller holds a transaction. */
+/**
+ * Appends the `cardIds` that the group lacks, in order, and returns a link for each of `cardIds`.
+ * The caller holds a transaction.
+ */
 export const writeLinks = async (database, {groupId, cardIds}) => {
   const existingLinks = await listRecords(
     database,
@@ -63,6 +66,7 @@ export const writeLinks = async (database, {groupId, cardIds}) => {
     'groupWords',
     links.filter(link => !existingIds.has(link.id)),
   );
+  return links;
 };
 
 /** Creates a group that holds `cardIds`, and returns its id. */
