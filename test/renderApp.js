@@ -49,6 +49,7 @@ const createTestServices = database => ({
     discardClip: jest.fn(),
     openPermissionSettings: jest.fn(),
   },
+  filePicker: {pickTextFile: jest.fn(async () => null)},
   sharing: {
     deleteSharedFiles: jest.fn(),
     shareTextFile: jest.fn(async () => {}),

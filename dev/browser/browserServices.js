@@ -4,6 +4,7 @@ import {clipPlayer} from '../../src/services/audio/clipPlayer';
 import {createPopupAuthBrowser} from './authBrowser';
 import {country} from './country';
 import {createRecorderService} from '../../src/services/audio/recorderService';
+import {createFilePicker} from '../../src/services/filePicker';
 import {installDictionary} from './dictionaryFile';
 import {browserMicrophone} from './microphone';
 import {browserVoice} from './systemVoice';
@@ -17,6 +18,7 @@ export const createBrowserServices = () => ({
   authBrowser: createPopupAuthBrowser(),
   country,
   recorder: createRecorderService({microphone: browserMicrophone, clipPlayer}),
+  filePicker: createFilePicker(asset => asset.file.text()),
   sharing,
   tokenStorage,
 });

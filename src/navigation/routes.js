@@ -22,6 +22,7 @@ export const ROUTES = {
   // Decks and own words
   deckDetail: 'DeckDetail', // {deck}
   wordForm: 'WordForm', // {wordId} to edit; {groupId?, lang?, headword?} to add
+  wordImport: 'WordImport', // {groupId?}
 
   // Writing
   writing: 'Writing', // {cardId?}

@@ -1,3 +1,4 @@
+import {DeckDetailScreen, DecksScreen} from '../features/decks';
 import {DictionaryScreen} from '../features/dictionary';
 import {GameScreen, GamesScreen} from '../features/games';
 import {HomeScreen} from '../features/home';
@@ -9,6 +10,8 @@ import {ReviewScreen} from '../features/review';
 import {SignInCodeScreen, WelcomeScreen} from '../features/sign-in';
 import {WordDetailScreen} from '../features/word-detail';
 import {WritingScreen} from '../features/writing';
+import {WordFormScreen} from '../features/word-form';
+import {WordImportScreen} from '../features/word-import';
 import {ROUTES} from './routes';
 
 // Components by route name. The first of each map is its initial screen.
@@ -25,6 +28,7 @@ export const ONBOARDING_SCREENS = {
 
 export const TAB_SCREENS = {
   [ROUTES.home]: HomeScreen,
+  [ROUTES.decks]: DecksScreen,
   [ROUTES.dictionary]: DictionaryScreen,
   [ROUTES.profile]: ProfileScreen,
 };
@@ -37,4 +41,7 @@ export const STACK_SCREENS = {
   [ROUTES.games]: GamesScreen,
   [ROUTES.game]: GameScreen,
   [ROUTES.writing]: WritingScreen,
+  [ROUTES.deckDetail]: DeckDetailScreen,
+  [ROUTES.wordForm]: WordFormScreen,
+  [ROUTES.wordImport]: WordImportScreen,
 };

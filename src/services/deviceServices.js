@@ -7,6 +7,7 @@ import {systemVoice} from './audio/systemVoice';
 import {createAuthBrowser} from './authBrowser';
 import {country} from './country';
 import {installDictionary} from './dictionaryFile';
+import {createFilePicker, readAssetText} from './filePicker';
 import {sharing} from './sharing';
 import {tokenStorage} from './tokenStorage';
 
@@ -17,6 +18,7 @@ export const createDeviceServices = () => ({
   authBrowser: createAuthBrowser(),
   country,
   recorder: createRecorderService({microphone, clipPlayer}),
+  filePicker: createFilePicker(readAssetText),
   sharing,
   tokenStorage,
 });

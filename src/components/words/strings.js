@@ -1,5 +1,6 @@
 export default {
   addToGroup: 'Бүлэгт нэмэх',
+  addWord: 'Үг нэмэх',
   cardStates: {
     new: 'Шинэ',
     learning: 'Сурч буй',
@@ -11,10 +12,15 @@ export default {
   deleteWord: 'Үгийг устгах',
   deleteWordMessage:
     'Энэ үг бүх бүлэг, давталтаас хасагдана. Буцааж сэргээх боломжгүй.',
+  discard: 'Хадгалахгүй гарах',
+  discardMessage: 'Одоо гарвал бичсэн зүйл тань арилна.',
+  discardTitle: 'Хадгалахгүй гарах уу?',
   done: 'Болсон',
   editWord: 'Үгийг засах',
   groupName: 'Бүлгийн нэр',
   groupNamePlaceholder: 'Жишээ нь: Аялал',
+  importList: 'Жагсаалт оруулах',
+  keepEditing: 'Үргэлжлүүлэх',
   languages: {zh: 'Хятад', en: 'Англи'},
   newGroup: 'Шинэ бүлэг',
   noGroups: 'Үгсээ сэдэв, хичээлээр нь цуглуулах анхны бүлгээ үүсгээрэй.',

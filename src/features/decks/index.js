@@ -1,0 +1,2 @@
+export {default as DeckDetailScreen} from './DeckDetailScreen';
+export {default as DecksScreen} from './DecksScreen';

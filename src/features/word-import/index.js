@@ -1,0 +1,1 @@
+export {default as WordImportScreen} from './WordImportScreen';
