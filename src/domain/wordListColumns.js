@@ -4,7 +4,6 @@ import {splitSyllables} from './pinyin';
 import {
   detectLanguage,
   MAX_EXAMPLE_COUNT,
-  normalizeReading,
   normalizeWord,
 } from './words';
 
@@ -21,6 +20,7 @@ const HEADER_PATTERNS = {
 };
 
 const LIST_MARKER_PATTERN = /^(\d+(\s*[.)、]|\s|$)|[-*•]\s)\s*/;
+const TONE_MARK_PATTERN = /[āáǎàēéěèīíǐìōóǒòūúǔùǖǘǚǜ]/;
 const IPA_PATTERN = /^[/[].*[/\]]$|[æðŋθ\u0250-\u02ff]/;
 const TYPED_CHINESE_PATTERN =
   /^(\p{Script=Han}+(?:\[\p{Script=Han}+\])?)[\s,;:=，；：–—-]+(.+)$/u;
@@ -32,11 +32,13 @@ const TYPED_READING_PATTERN =
 const hasForeignLetters = cell =>
   /[\p{Script=Han}\p{Script=Latin}]/u.test(cell);
 
+const isPinyin = cell =>
+  detectLanguage(cell) !== 'zh' &&
+  (TONE_MARK_PATTERN.test(cell) ||
+    splitSyllables(cell.replace(/[/[\]()]/g, '')) !== null);
+
 const isReading = (cell, lang) =>
-  !hasCyrillic(cell) &&
-  (lang === 'zh'
-    ? splitSyllables(normalizeReading(cell, lang)) !== null
-    : IPA_PATTERN.test(cell));
+  !hasCyrillic(cell) && (lang === 'zh' ? isPinyin(cell) : IPA_PATTERN.test(cell));
 
 /** Returns the field that each cell names, or null if `cells` is not a header row. */
 export const parseHeader = cells => {
