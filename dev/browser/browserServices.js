@@ -5,7 +5,6 @@ import {createPopupAuthBrowser} from './authBrowser';
 import {country} from './country';
 import {createRecorderService} from '../../src/services/audio/recorderService';
 import {createFilePicker} from '../../src/services/filePicker';
-import {country} from './country';
 import {installDictionary} from './dictionaryFile';
 import {browserMicrophone} from './microphone';
 import {browserVoice} from './systemVoice';

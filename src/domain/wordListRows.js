@@ -79,13 +79,15 @@ export const readRows = (
       continue;
     }
     const {cells, lineCount} = parseRow(lines, lineIndex, delimiter);
+    // Older Anki versions write markup without the #html header.
+    const hasMarkup = isHtml || /<\/\w+>|<br>|&nbsp;/.test(text);
     rows.push({
       lineNumber: lineIndex + 1,
       text: text.trim(),
       cells:
         cells &&
         cells.map((cell, index) =>
-          ignoredIndexes.includes(index) ? '' : cleanCell(cell, isHtml),
+          ignoredIndexes.includes(index) ? '' : cleanCell(cell, hasMarkup),
         ),
     });
     lineIndex += lineCount;
