@@ -17,11 +17,12 @@ test('a Chinese word fetches its clips and plays each to its end, with tone sand
 }) => {
   await page.addInitScript(() => {
     const {play} = window.HTMLMediaElement.prototype;
-    window.playedClipUrls = [];
+    window.playedClipUrls = new Set();
     window.HTMLMediaElement.prototype.play = function recordPlayback() {
+      // The app releases the last player before its 'ended' event.
       this.addEventListener(
-        'ended',
-        () => window.playedClipUrls.push(this.currentSrc),
+        'timeupdate',
+        () => this.ended && window.playedClipUrls.add(this.currentSrc),
         {capture: true},
       );
       return play.call(this);
@@ -36,7 +37,7 @@ test('a Chinese word fetches its clips and plays each to its end, with tone sand
 
   expect((await responsePromise).ok()).toBe(true);
   await expect
-    .poll(() => page.evaluate(() => window.playedClipUrls))
+    .poll(() => page.evaluate(() => [...window.playedClipUrls]))
     .toEqual([
       expect.stringContaining('/shui2.'),
       expect.stringContaining('/guo3.'),

@@ -1,11 +1,7 @@
 // Decides which cell of a word list's row holds which field of a word.
 import {hasCyrillic} from './mongolianSpelling';
 import {splitSyllables} from './pinyin';
-import {
-  detectLanguage,
-  MAX_EXAMPLE_COUNT,
-  normalizeWord,
-} from './words';
+import {detectLanguage, MAX_EXAMPLE_COUNT, normalizeWord} from './words';
 
 // Matched against a header cell's lower-case letters.
 const HEADER_PATTERNS = {
@@ -38,7 +34,8 @@ const isPinyin = cell =>
     splitSyllables(cell.replace(/[/[\]()]/g, '')) !== null);
 
 const isReading = (cell, lang) =>
-  !hasCyrillic(cell) && (lang === 'zh' ? isPinyin(cell) : IPA_PATTERN.test(cell));
+  !hasCyrillic(cell) &&
+  (lang === 'zh' ? isPinyin(cell) : IPA_PATTERN.test(cell));
 
 /** Returns the field that each cell names, or null if `cells` is not a header row. */
 export const parseHeader = cells => {
