@@ -57,7 +57,7 @@ test('Profile', async ({page, context}) => {
     await pressButton(page, 'Хаах');
   }
   await captureScreen(page, 'account/profile-reminders');
-  await pressButton(page, 'Эх сурвалж, талархал');
+  await pressButton(page, 'Эх сурвалж');
   await captureScreen(page, 'account/credits');
   await pressButton(page, 'Буцах');
 

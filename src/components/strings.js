@@ -6,7 +6,7 @@ export default {
   legalTitles: {
     terms: 'Үйлчилгээний нөхцөл',
     privacy: 'Нууцлал',
-    credits: 'Эх сурвалж, талархал',
+    credits: 'Эх сурвалж',
   },
   listen: 'Дуудлага сонсох',
   listenToExample: 'Жишээ сонсох',
@@ -34,8 +34,7 @@ export default {
   reminderBanner: {
     allow: 'Нээх',
     denied: 'Мэдэгдэл хаалттай тул сануулга ирэхгүй.',
-    deniedBeforeStudy:
-      'Мэдэгдэл хаалттай байна. Өнөөдөр давтахаа бүү мартаарай.',
+    deniedBeforeStudy: 'Мэдэгдэл хаалттай. Өнөөдөр давтаарай!',
   },
   retry: 'Дахин оролдох',
   syncNow: 'Одоо илгээх',

@@ -1,4 +1,5 @@
 import {
+  getProviderName,
   isValidEmail,
   isValidUsername,
   normalizeSignInCode,
@@ -31,3 +32,10 @@ test.each([0, 0.5, 0.999999])(
     expect(isValidUsername(suggestUsername(() => value))).toBe(true);
   },
 );
+
+test.each([
+  ['facebook:1024', 'Facebook'],
+  ['learner@example.com', null],
+])('the provider of authId %s is %p', (authId, expectedName) => {
+  expect(getProviderName(authId)).toBe(expectedName);
+});

@@ -20,6 +20,8 @@ PUBLIC_OPERATIONS = {
     ("get", "/auth/oauth/{providerId}/callback"),
     ("post", "/auth/oauth/{providerId}/callback"),
     ("post", "/auth/oauth/exchange"),
+    # A video player sends no bearer token, so this route checks a signed token in its query.
+    ("get", "/reels/{reel_id}/video"),
 }
 PATHS = json.loads((SERVER_DIRECTORY / "openapi.json").read_bytes())["paths"]
 OPERATIONS = {(method, path) for path, methods in PATHS.items() for method in methods}

@@ -42,7 +42,7 @@ export default [
   },
   {
     icon: 'book-check',
-    title: 'Утгыг тулгаж шалгасан толь',
+    title: 'Тулгаж шалгасан толь',
     sources: [
       {
         name: 'Солонгос хэл суралцагчийн толь',
@@ -51,6 +51,10 @@ export default [
       {name: 'Mongolian WordNet', description: 'CC BY-SA 4.0.'},
       {name: 'Wiktionary', description: 'CC BY-SA.'},
       {name: 'Unicode CLDR', description: 'Unicode, Inc.'},
+      {
+        name: 'dictionary-mn',
+        description: 'Зөв бичих дүрмийн толь. LPPL-1.3c.',
+      },
     ],
   },
   {
@@ -60,7 +64,7 @@ export default [
       {
         name: 'hanzi-writer-data, Make Me a Hanzi',
         description:
-          'Зурлагын хэлбэр, дараалал. Arphic Technology-ийн фонтоос гаргасан. Arphic Public License.',
+          'Зурлагын хэлбэр, дараалал. Фонтоос гаргаж, шахсан. © 1999 Arphic Technology Co., Ltd. Arphic Public License.',
       },
       {
         name: 'Tomoe zh_CN',
@@ -79,7 +83,7 @@ export default [
       {
         name: 'gcin-voice',
         description:
-          'Үеийн дуудлага: © 2014 Edward Der-Hua Liu, LGPL-3. Хөг, уртыг нь өөрчилж, заримыг нь залгасан. Хоёр дахь хоолой: CC BY 3.0.',
+          'Үеийн дуудлага: © 2014 Edward Der-Hua Liu, LGPL-3. Хөг, уртыг нь өөрчилж, заримыг нь залгасан. Дуудлагын үнэлгээг энэ хоолой болон ChionMeilin, Chu Lo нарын бичлэгээр (CC BY 3.0) сургасан.',
       },
       {
         name: 'hugolpz/audio-cmn',
@@ -88,7 +92,8 @@ export default [
       },
       {
         name: 'junzew/HanTTS',
-        description: 'Дуудлагын үнэлгээг сургаж, шалгасан бичлэг. MIT.',
+        description:
+          'Дуудлагын үнэлгээг сургаж, шалгасан бичлэг. © 2017 Junze Wu. MIT.',
       },
     ],
   },
