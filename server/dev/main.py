@@ -6,7 +6,8 @@ from app.auth.dependencies import RENEWED_TOKEN_HEADER
 from app.main import create_app
 from app.services import create_services
 from app.worker import create_worker
-from dev import logins, subscriptions
+from dev import leagues, logins, subscriptions
+from dev.sample_users import register_sample_user_tasks
 from dev.settings import APP_ORIGINS, create_dev_settings
 
 settings = create_dev_settings()
@@ -14,6 +15,8 @@ services = create_services(settings)
 worker = create_worker(settings, services)
 
 app = create_app(settings, services)
+register_sample_user_tasks(worker, app.state.engine)
+app.include_router(leagues.router)
 app.include_router(logins.router)
 app.include_router(subscriptions.router)
 app.add_middleware(

@@ -4,6 +4,7 @@ from app.cli import CONTENT_DIRECTORY
 from app.database import create_database_engine, create_session
 from app.dictionary.service import replace_dictionary
 from dev.databases import prepare_database
+from dev.sample_users import seed_sample_users
 from dev.settings import create_dev_settings
 
 
@@ -16,3 +17,6 @@ if __name__ == "__main__":
     settings = create_dev_settings()
     prepare_database(settings.database_url)
     seed_database(settings.database_url)
+    # Browser tests call seed_database alone, and so have no sample users.
+    with create_session(create_database_engine(settings.database_url)) as session:
+        seed_sample_users(session)

@@ -2,6 +2,7 @@ export default {
   acknowledge: 'Ойлголоо',
   back: 'Буцах',
   cancel: 'Болих',
+  clearQuery: 'Хайлтыг арилгах',
   close: 'Хаах',
   legalTitles: {
     terms: 'Үйлчилгээний нөхцөл',

@@ -51,3 +51,13 @@ export const addClockMinutes = (clockTime, minuteCount) =>
     .utc(`2000-01-01T${clockTime}`)
     .add(minuteCount, 'minute')
     .format('HH:mm');
+
+/** Splits `durationMs` into whole days, hours and minutes. A negative duration counts as zero. */
+export const splitDuration = durationMs => {
+  const time = dayjs.utc(Math.max(0, durationMs));
+  return {
+    days: Math.floor(time.valueOf() / MS_PER_DAY),
+    hours: time.hour(),
+    minutes: time.minute(),
+  };
+};

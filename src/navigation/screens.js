@@ -8,6 +8,7 @@ import {PaywallScreen} from '../features/paywall';
 import {ProfileScreen} from '../features/profile';
 import {ReviewScreen} from '../features/review';
 import {SignInCodeScreen, WelcomeScreen} from '../features/sign-in';
+import {PostFormScreen, SocialScreen} from '../features/social';
 import {WordDetailScreen} from '../features/word-detail';
 import {WritingScreen} from '../features/writing';
 import {WordFormScreen} from '../features/word-form';
@@ -30,12 +31,14 @@ export const TAB_SCREENS = {
   [ROUTES.home]: HomeScreen,
   [ROUTES.decks]: DecksScreen,
   [ROUTES.dictionary]: DictionaryScreen,
+  [ROUTES.social]: SocialScreen,
   [ROUTES.profile]: ProfileScreen,
 };
 
 export const STACK_SCREENS = {
   [ROUTES.legal]: LegalScreen,
   [ROUTES.paywall]: PaywallScreen,
+  [ROUTES.postForm]: PostFormScreen,
   [ROUTES.review]: ReviewScreen,
   [ROUTES.wordDetail]: WordDetailScreen,
   [ROUTES.games]: GamesScreen,

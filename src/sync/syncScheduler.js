@@ -2,7 +2,7 @@ const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
 /** Exponential backoff. The jitter spreads the retries of all phones after a server outage. */
-const calculateRetryDelayMs = failureCount =>
+export const calculateRetryDelayMs = failureCount =>
   Math.min(
     MAX_RETRY_DELAY_MS,
     INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1),

@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import ChipRow from '../../components/ChipRow';
-import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import TextField from '../../components/TextField';
+import SearchField from '../../components/SearchField';
 import LanguageToggle from '../../components/words/LanguageToggle';
 import {formatLevel, LEVELS} from '../../domain/levels';
 import {normalizeText} from '../../domain/words';
@@ -15,7 +14,6 @@ import SearchHistory from './SearchHistory';
 import SearchResults from './SearchResults';
 import strings from './strings';
 
-const MAX_QUERY_LENGTH = 100;
 const MIN_FULL_TITLE_WIDTH = 360;
 
 const listLevelOptions = lang => [
@@ -54,26 +52,13 @@ const DictionaryScreen = ({navigation}) => {
           <LanguageToggle value={lang} onChange={selectLanguage} />
         </ScreenHeader>
       }>
-      <TextField
-        isLabelHidden
+      <SearchField
         label={strings.search}
         placeholder={strings.placeholders[lang]}
-        icon="magnify"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        maxLength={MAX_QUERY_LENGTH}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={recordSearch}>
-        {text !== '' && (
-          <IconButton
-            icon="close-circle"
-            label={strings.clearQuery}
-            onPress={() => setText('')}
-          />
-        )}
-      </TextField>
+        onSubmitEditing={recordSearch}
+      />
       <ChipRow
         options={listLevelOptions(lang)}
         value={level}

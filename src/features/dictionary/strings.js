@@ -3,7 +3,6 @@ export default {
   compactTitle: 'Толь',
   search: 'Үг хайх',
   placeholders: {zh: 'Ханз, пиньинь, монгол', en: 'Англи эсвэл монгол үг'},
-  clearQuery: 'Хайлтыг арилгах',
   allLevels: 'Бүгд',
   historyTitle: 'Сүүлд хайсан',
   clearHistory: 'Цэвэрлэх',

@@ -1,0 +1,125 @@
+import {
+  blockUser,
+  createPost,
+  reportPost,
+  sendFriendRequest,
+  setPostLike,
+} from '../../src/services/api/social';
+import {findEntryId} from '../../test/database';
+import {API_URL} from '../support/addresses';
+import {expect, getLabel, getText, pressButton, test} from '../support/app';
+import {createLearner, createUniqueName} from '../support/devices';
+import {captureScreen} from '../support/screenshots';
+import {
+  addFriends,
+  closeLeagueWeek,
+  createLeagueGroup,
+  openSocialScreen,
+  openSocialTab,
+  syncGameXp,
+} from '../support/social';
+
+const createLearners = count =>
+  Promise.all(Array.from({length: count}, () => createLearner()));
+
+const captureWithText = async (page, text, name) => {
+  await expect(getText(page, text).first()).toBeVisible();
+  await captureScreen(page, `social/${name}`);
+};
+
+test('league', async ({page}) => {
+  const members = await createLeagueGroup(3);
+  await page.route(`${API_URL}/league`, () => {});
+  await openSocialScreen(page, members[5], 'Лиг');
+  await captureScreen(page, 'social/league-loading');
+  await captureWithText(page, 'Сүлжээ байхгүй', 'league-offline');
+  await page.unroute(`${API_URL}/league`);
+  await pressButton(page, 'Дахин оролдох');
+  await captureWithText(page, 'Дэвших бүс', 'league');
+  await pressButton(page, /^26-р байр/);
+  await captureScreen(page, 'social/league-profile');
+  await pressButton(page, 'Хаах');
+  await closeLeagueWeek(members[5]);
+  await captureWithText(page, 'Маргад лигт дэвшлээ!', 'league-result');
+  await pressButton(page, 'Үргэлжлүүлэх');
+  await captureScreen(page, 'social/league-no-xp');
+});
+
+test('friends', async ({page}) => {
+  const [learner, friend, sender, recipient, blocked] = await createLearners(5);
+  const longNameFriend = await createLearner({
+    username: `wwwwww_${createUniqueName()}`,
+  });
+  await openSocialScreen(page, learner, 'Найзууд');
+  await captureWithText(page, 'Найзтайгаа хамт сураарай', 'friends-empty');
+
+  await addFriends(learner, [friend, longNameFriend]);
+  await syncGameXp(longNameFriend, 58);
+  await syncGameXp(learner, 31);
+  await sendFriendRequest(learner.apiClient, recipient.user.id);
+  await blockUser(learner.apiClient, blocked.user.id);
+  await sendFriendRequest(sender.apiClient, learner.user.id);
+  await captureWithText(page, 'Ирсэн хүсэлт', 'friends');
+  await pressButton(page, /^1-р байр/);
+  await pressButton(page, 'Блоклох');
+  await captureScreen(page, 'social/friends-block');
+  await pressButton(page, 'Болих');
+  await pressButton(page, 'Блоклосон хүмүүс');
+  await captureScreen(page, 'social/friends-blocked');
+  await pressButton(page, 'Хаах');
+  await getLabel(page, 'Найзаа нэрээр нь хайх').fill('toti');
+  await captureWithText(page, /^toti_/, 'friends-search');
+  await getLabel(page, 'Найзаа нэрээр нь хайх').fill('тоть');
+  await captureWithText(page, /олдсонгүй/, 'friends-no-results');
+});
+
+test('feed and post form', async ({page, context}) => {
+  const [learner, ...friends] = await createLearners(4);
+  await addFriends(learner, friends);
+  await syncGameXp(learner, 34);
+  await openSocialScreen(page, learner, 'Нийтлэл');
+  await captureWithText(page, 'Нийтлэл алга байна', 'feed-empty');
+
+  const hiddenPost = await createPost(learner.apiClient, {text: 'Ном зарна'});
+  await createPost(friends[0].apiClient, {
+    text: 'Миний оноог давж чадах уу?',
+    attachedResultId: await syncGameXp(friends[0], 18),
+  });
+  const likedPost = await createPost(friends[1].apiClient, {
+    text: 'Өнөөдөр анх удаа 图书馆 (túshūguǎn) хаана байдгийг хятадаар асуулаа.',
+    attachedWordId: await findEntryId(learner.database, '图书馆'),
+  });
+  await setPostLike(learner.apiClient, {postId: likedPost.id, isLiked: true});
+  for (const {apiClient} of friends) {
+    await reportPost(apiClient, {postId: hiddenPost.id, reason: 'spam'});
+  }
+  await captureWithText(page, /^Өнөөдөр анх/, 'feed');
+  await pressButton(
+    page.getByRole('article').filter({hasText: '图书馆'}),
+    'Нийтлэлийн үйлдлүүд',
+  );
+  await captureScreen(page, 'social/feed-actions');
+  await pressButton(page, /^Гомдол мэдэгдэх/);
+  await captureScreen(page, 'social/feed-report');
+  await pressButton(page, 'Хаах');
+  await getText(page, 'Ном зарна').scrollIntoViewIfNeeded();
+  await captureWithText(page, /^Гомдол ирсэн/, 'feed-hidden-post');
+
+  await pressButton(page, 'Нийтлэл бичих');
+  await captureScreen(page, 'social/form-empty');
+  await pressButton(page, 'Тоглоомын оноо хавсаргах');
+  await captureScreen(page, 'social/form-results');
+  await pressButton(page, 'Хаах');
+  await pressButton(page, 'Үг хавсаргах');
+  await getLabel(page, 'Үг хайх').fill('xue');
+  await captureWithText(page, '学生', 'form-words');
+  await pressButton(page, /^学生/);
+  await getLabel(page, 'Нийтлэлийн бичвэр').fill('Шинэ үг сурлаа. '.repeat(32));
+  await captureScreen(page, 'social/form-too-long');
+  await getLabel(page, 'Нийтлэлийн бичвэр').fill('Шинэ үг сурлаа.');
+  await context.setOffline(true);
+  await pressButton(page, 'Нийтлэх');
+  await captureWithText(page, 'Сүлжээ байхгүй', 'form-offline');
+  await pressButton(page, 'Буцах');
+  await captureWithText(page, 'Сүлжээ байхгүй', 'feed-offline');
+});

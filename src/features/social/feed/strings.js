@@ -1,0 +1,36 @@
+export default {
+  compose: 'Нийтлэл бичих',
+  delete: 'Устгах',
+  deleteMessage: 'Устгасан нийтлэлийг сэргээх боломжгүй.',
+  deleteTitle: 'Нийтлэлээ устгах уу?',
+  empty: 'Нийтлэл алга байна',
+  emptyHint:
+    'Таны болон найзуудын тань нийтлэл энд харагдана. Сурсан үгээ хуваалцаарай.',
+  hidden: 'Гомдол ирсэн тул редактор шалгах хүртэл найзуудад тань харагдахгүй.',
+  postActions: 'Нийтлэлийн үйлдлүүд',
+  report: 'Гомдол мэдэгдэх',
+  reported: 'Гомдлыг тань хүлээн авлаа',
+  reportHint: 'Хэн мэдэгдсэнийг нийтлэгч харахгүй',
+  reportReasons: {
+    spam: 'Спам, зар сурталчилгаа',
+    harassment: 'Доромжлол, дарамт',
+    inappropriate: 'Зохисгүй агуулга',
+    other: 'Өөр шалтгаан',
+  },
+  reportTitle: 'Шалтгаанаа сонгоорой',
+  share: 'Хуваалцах',
+  formatAge: ({days, hours, minutes}) => {
+    if (days > 0) {
+      return `${days} өдрийн өмнө`;
+    }
+    if (hours > 0) {
+      return `${hours} цагийн өмнө`;
+    }
+    return minutes > 0 ? `${minutes} минутын өмнө` : 'Дөнгөж сая';
+  },
+  formatLike: ({isLiked, likes}) =>
+    `${isLiked ? 'Таалагдсаныг болих' : 'Таалагдлаа'}, ${likes}`,
+  formatResult: ({score, correct, total}) =>
+    `${score} оноо · ${correct}/${total} зөв`,
+  formatSaveWord: headword => `${headword}: бүлэгт нэмэх`,
+};

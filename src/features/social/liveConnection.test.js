@@ -1,0 +1,71 @@
+import {addNetworkStateListener} from 'expo-network';
+import {AppState} from 'react-native';
+import {startLiveConnection} from './liveConnection';
+
+jest.mock('expo-network', () => ({addNetworkStateListener: jest.fn()}));
+
+const LIVE_URL = 'wss://toti.example/live';
+
+let sockets;
+let onTopic;
+let stopConnection;
+
+const setAppState = state => {
+  AppState.currentState = state;
+  AppState.addEventListener.mock.lastCall[1](state);
+};
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  sockets = [];
+  globalThis.WebSocket = jest.fn(url => {
+    sockets.push({url, send: jest.fn(), close: jest.fn()});
+    return sockets.at(-1);
+  });
+  addNetworkStateListener.mockReturnValue({remove: jest.fn()});
+  AppState.currentState = 'active';
+  onTopic = jest.fn();
+  stopConnection = startLiveConnection({
+    url: LIVE_URL,
+    getToken: () => 'token',
+    onTopic,
+  });
+});
+
+afterEach(() => {
+  stopConnection();
+  jest.useRealTimers();
+});
+
+test('sends the token as a message and reports each topic', () => {
+  sockets[0].onopen();
+  sockets[0].onmessage({data: '{"topics":["feed","league"]}'});
+  expect(sockets[0].url).toBe(LIVE_URL);
+  expect(sockets[0].send).toHaveBeenCalledWith('token');
+  expect(onTopic.mock.calls).toEqual([['feed'], ['league']]);
+});
+
+test('reconnects with a growing delay', () => {
+  sockets[0].onclose();
+  jest.advanceTimersByTime(2000);
+  sockets[1].onclose();
+  jest.advanceTimersByTime(2000);
+  expect(sockets).toHaveLength(2);
+  jest.advanceTimersByTime(2000);
+  expect(sockets).toHaveLength(3);
+});
+
+test('closes in the background and reopens in the foreground', () => {
+  setAppState('background');
+  expect(sockets[0].close).toHaveBeenCalled();
+  expect(sockets).toHaveLength(1);
+  setAppState('active');
+  expect(sockets).toHaveLength(2);
+});
+
+test('stopping cancels a pending reconnection', () => {
+  sockets[0].onclose();
+  stopConnection();
+  jest.runAllTimers();
+  expect(sockets).toHaveLength(1);
+});

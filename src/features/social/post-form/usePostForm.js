@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import {hashKey, useMutation, useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {useForm} from 'react-hook-form';
+import {v4 as createUuid} from 'uuid';
+import {normalizePostText} from '../../../domain/posts';
+import {useAccount} from '../../../hooks/useAccount';
+import {ApiError, OFFLINE_ERROR_CODE} from '../../../services/api/client';
+import {createPost} from '../../../services/api/social';
+import {deletePostDraft, savePostDraft} from '../../../services/postDraft';
+import {useServices} from '../../../services/ServicesContext';
+import {showToast} from '../../../store/uiStore';
+import {FEED_QUERY_KEY} from '../queries';
+import strings from './strings';
+
+/** Saves each change of the form as the account's draft, until the post is published. */
+export const usePostForm = (userId, defaultValues) => {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const {apiClient} = useServices();
+  const {requestSync} = useAccount();
+  const {control, handleSubmit, subscribe} = useForm({defaultValues});
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: {values: true},
+        callback: ({values}) => savePostDraft(userId, values),
+      }),
+    [subscribe, userId],
+  );
+
+  const publication = useMutation({
+    mutationFn: async ({id, values: {text, attachment}}) => {
+      // The server copies the attachment from its own records.
+      if (attachment && !(await requestSync())) {
+        throw new ApiError(OFFLINE_ERROR_CODE, 'attachment is not synced');
+      }
+      await createPost(apiClient, {
+        id,
+        text: normalizePostText(text),
+        attachedWordId: attachment?.cardId,
+        attachedResultId: attachment?.gameResultId,
+      });
+    },
+    onSuccess: () => {
+      queryClient.invalidateQueries({queryKey: FEED_QUERY_KEY});
+      showToast(strings.published);
+      return deletePostDraft(userId);
+    },
+  });
+
+  const submitPost = handleSubmit(values => {
+    // A retry keeps its id, so that a lost response does not lead to a second post.
+    const isRetry =
+      hashKey([values]) === hashKey([publication.variables?.values]);
+    publication.mutate(
+      {id: isRetry ? publication.variables.id : createUuid(), values},
+      {onSuccess: () => navigation.goBack()},
+    );
+  });
+
+  return {control, publication, submitPost};
+};

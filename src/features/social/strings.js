@@ -1,0 +1,6 @@
+export default {
+  friends: 'Найзууд',
+  league: 'Лиг',
+  feed: 'Нийтлэл',
+  formatFriendsWithRequests: count => `Найзууд (${count})`,
+};

@@ -1,0 +1,28 @@
+export default {
+  accept: 'Зөвшөөрөх',
+  block: 'Блоклох',
+  blockMessage:
+    'Тэр таныг хайж олох, хүсэлт илгээх, нийтлэлийг тань харах боломжгүй болно. Найз бол найзаас хасагдана.',
+  cancelRequest: 'Хүсэлт цуцлах',
+  decline: 'Татгалзах',
+  hiddenUser: 'Суралцагч',
+  relationships: {
+    friend: 'Таны найз',
+    requestSent: 'Хүсэлт илгээсэн',
+    requestReceived: 'Хүсэлт ирсэн',
+    blocked: 'Блоклосон',
+  },
+  self: 'Та',
+  sendRequest: 'Найзаар нэмэх',
+  streak: 'өдөр дараалан',
+  unblock: 'Блок цуцлах',
+  unfriend: 'Найзаас хасах',
+  unfriendMessage: 'Та хоёр бие биеийнхээ нийтлэлийг харахаа болино.',
+  weeklyXp: 'энэ долоо хоногт',
+  formatBlockTitle: username => `${username}: блоклох уу?`,
+  formatLeague: tierName => `${tierName} лиг`,
+  formatStanding: (rank, name, xp) => `${rank}-р байр, ${name}, ${xp} XP`,
+  formatUnfriendTitle: username => `${username}: найзаас хасах уу?`,
+  formatUserAction: (username, action) => `${username}: ${action}`,
+  formatXp: xp => `${xp} XP`,
+};
