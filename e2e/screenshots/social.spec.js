@@ -15,7 +15,6 @@ import {
   closeLeagueWeek,
   createLeagueGroup,
   openSocialScreen,
-  openSocialTab,
   syncGameXp,
 } from '../support/social';
 

@@ -9,7 +9,7 @@ import {openApp, openTab} from './app';
 import {createLearner} from './devices';
 
 /** Selects a tab within the social screen. The tab bar has its own "Найзууд" tab, after these. */
-export const openSocialTab = (page, name) =>
+const openSocialTab = (page, name) =>
   page.getByRole('tab', {name}).first().click();
 
 export const openSocialScreen = async (page, learner, tabName) => {

@@ -6,6 +6,7 @@ from app.auth.dependencies import CurrentUser
 from app.clock import get_current_time
 from app.dependencies import ServicesDep, SessionDep
 from app.oauth.identities import list_refresh_tokens
+from app.posts.service import reject_blocked_words
 from app.rate_limits.service import RateLimit, enforce_rate_limit
 from app.schemas import EmptyResponse
 from app.users.deletion import delete_user
@@ -27,6 +28,7 @@ def get_account(user: CurrentUser) -> Account:
 @router.patch("")
 def update_account(body: AccountUpdate, user: CurrentUser, session: SessionDep) -> Account:
     enforce_rate_limit(session, ACCOUNT_UPDATE_LIMIT, user.id)
+    reject_blocked_words(session, [body.username], "blocked_username")
     set_username(session, user, body.username)
     return Account.model_validate(user)
 

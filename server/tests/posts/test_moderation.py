@@ -78,6 +78,12 @@ def test_blocked_word_is_refused_in_text_and_in_an_own_word(author, session):
     assert get_error(response) == (422, "blocked_word_in_attachment")
 
 
+def test_blocked_word_is_refused_in_a_username(author, session):
+    moderation.replace_blocked_words(session, ["новш"])
+    response = author.patch("/account", json={"username": "novsh_99"})
+    assert get_error(response) == (422, "blocked_username")
+
+
 def test_blocked_words_are_normalized(session):
     moderation.replace_blocked_words(session, [" Новш\r", "", "новш"])
     assert moderation.list_blocked_words(session) == ["новш"]
