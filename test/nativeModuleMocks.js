@@ -7,6 +7,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-video', () => ({}));
+
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({remove: jest.fn()})),
   useNetworkState: () => ({isConnected: true}),

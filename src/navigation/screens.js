@@ -6,6 +6,7 @@ import {LegalScreen} from '../features/legal';
 import {OnboardingScreen} from '../features/onboarding';
 import {PaywallScreen} from '../features/paywall';
 import {ProfileScreen} from '../features/profile';
+import {ReelsScreen} from '../features/reels';
 import {ReviewScreen} from '../features/review';
 import {SignInCodeScreen, WelcomeScreen} from '../features/sign-in';
 import {PostFormScreen, SocialScreen} from '../features/social';
@@ -39,6 +40,7 @@ export const STACK_SCREENS = {
   [ROUTES.legal]: LegalScreen,
   [ROUTES.paywall]: PaywallScreen,
   [ROUTES.postForm]: PostFormScreen,
+  [ROUTES.reels]: ReelsScreen,
   [ROUTES.review]: ReviewScreen,
   [ROUTES.wordDetail]: WordDetailScreen,
   [ROUTES.games]: GamesScreen,

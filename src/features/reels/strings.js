@@ -1,0 +1,20 @@
+export default {
+  allTags: 'Бүгд',
+  tags: {tip: 'Зөвлөгөө', culture: 'Соёл', grammar: 'Дүрэм'},
+  languages: {zh: 'Хятад хэл', en: 'Англи хэл'},
+  like: 'Таалагдлаа',
+  next: 'Дараагийн рийл',
+  play: 'Видео тоглуулах',
+  pause: 'Видео түр зогсоох',
+  videoFailed: 'Видеог тоглуулж чадсангүй',
+  emptyTitle: 'Одоогоор рийл алга',
+  emptyMessage: 'Шинэ рийл нэмэгдмэгц энд харагдана.',
+  endTitle: 'Бүгдийг нь үзлээ!',
+  showAllTags: 'Бүх рийлийг харах',
+  goHome: 'Нүүр рүү буцах',
+  limitTitle: 'Өнөөдрийн эрх дууслаа',
+  limitMessage: 'Маргааш дахин үзэх эсвэл Премиум аваад хязгааргүй үзээрэй.',
+  openPaywall: 'Премиум авах',
+  formatRemainingCount: count =>
+    count > 0 ? `Өнөөдөр ${count} эрх үлдлээ` : 'Өнөөдөр эрх үлдсэнгүй',
+};
