@@ -30,8 +30,12 @@ class ApiError(HTTPException):
         self.code = code
 
 
+def get_error_code(error: HTTPException) -> str:
+    return error.code if isinstance(error, ApiError) else HTTPStatus(error.status_code).name.lower()
+
+
 def create_error_response(error: HTTPException) -> JSONResponse:
-    code = error.code if isinstance(error, ApiError) else HTTPStatus(error.status_code).name.lower()
+    code = get_error_code(error)
     return JSONResponse({"code": code, "message": error.detail}, error.status_code, error.headers)
 
 

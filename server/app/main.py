@@ -3,6 +3,7 @@ from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
+from app.admin.main import create_admin_app
 from app.database import POOL_SIZE, create_database_engine
 from app.errors import OversizedRequestMiddleware, register_error_handlers
 from app.routers import api_router
@@ -26,6 +27,7 @@ def create_api() -> FastAPI:
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_api()
+    app.mount("/admin", create_admin_app(app.state))
     app.state.settings = settings
     app.state.services = services
     app.state.engine = create_database_engine(settings.database_url)

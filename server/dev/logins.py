@@ -2,11 +2,13 @@ from datetime import timedelta
 
 from fastapi import APIRouter
 
+from app.admin.editors import grant_editor_role
 from app.auth.dependencies import CurrentUser
 from app.auth.schemas import CodeRequest, SignInResponse
 from app.auth.sessions import start_session
 from app.clock import get_current_time
 from app.dependencies import SessionDep, SettingsDep
+from app.schemas import EmptyResponse
 from app.users.schemas import Account
 from app.users.service import get_or_create_user
 
@@ -19,6 +21,13 @@ def create_test_login(
 ) -> SignInResponse:
     """Sign in as any address without a code."""
     return start_session(session, settings, get_or_create_user(session, body.email))
+
+
+@router.post("/editor")
+def grant_test_editor(body: CodeRequest, session: SessionDep) -> EmptyResponse:
+    """Give any address the editor role."""
+    grant_editor_role(session, body.email)
+    return EmptyResponse()
 
 
 @router.post("/premium")

@@ -1,8 +1,10 @@
 """Creates, migrates and seeds the development database."""
 
+from app.admin.editors import grant_editor_role
 from app.cli import CONTENT_DIRECTORY
 from app.database import create_database_engine, create_session
 from app.dictionary.service import replace_dictionary
+from app.reels.starter_reels import insert_starter_reels
 from dev.databases import prepare_database
 from dev.sample_users import seed_sample_users
 from dev.settings import create_dev_settings
@@ -10,6 +12,8 @@ from dev.settings import create_dev_settings
 
 def seed_database(database_url: str) -> None:
     with create_session(create_database_engine(database_url)) as session:
+        insert_starter_reels(session, CONTENT_DIRECTORY)
+        grant_editor_role(session, "editor@example.com")
         replace_dictionary(session, CONTENT_DIRECTORY)
 
 

@@ -1,0 +1,61 @@
+import {API_URL} from '../support/addresses';
+import {expect, getText, pressButton, test} from '../support/app';
+import {
+  fillVideoReel,
+  getActiveReel,
+  getLikeButton,
+  openReels,
+  signInAsEditor,
+  viewFreeReels,
+} from '../support/reels';
+import {captureScreen} from '../support/screenshots';
+
+const FEED_URL = `${API_URL}/reels?*`;
+
+const selectTag = (page, name) => page.getByRole('radio', {name}).click();
+
+test('text reels and the daily limit', async ({page}) => {
+  await openReels(page, {settings: {targets: ['zh', 'en']}});
+  await getLikeButton(page).click();
+  await captureScreen(page, 'reels/tip');
+  await viewFreeReels(page);
+  await captureScreen(page, 'reels/grammar');
+  await pressButton(page, 'Дараагийн рийл');
+  await expect(getText(page, 'Тоть Премиум')).toBeVisible();
+  await pressButton(page, 'Хаах');
+  await captureScreen(page, 'reels/locked');
+  await selectTag(page, 'Соёл');
+  await captureScreen(page, 'reels/culture');
+});
+
+test('loading, offline and empty', async ({page}) => {
+  const pendingRoute = new Promise(resolve =>
+    page.route(FEED_URL, resolve, {times: 1}),
+  );
+  await openReels(page, {settings: {targets: ['en']}});
+  await captureScreen(page, 'reels/loading');
+  await (await pendingRoute).abort();
+  await captureScreen(page, 'reels/offline');
+  await page.route(`${API_URL}/reels/*/view`, route => route.abort());
+  await pressButton(page, 'Дахин оролдох');
+  await expect(getActiveReel(page)).toContainText('Сүлжээ байхгүй');
+  await captureScreen(page, 'reels/card-offline');
+  await page.route(FEED_URL, route =>
+    route.fulfill({json: {reels: [], nextCursor: null, remainingCount: 5}}),
+  );
+  await selectTag(page, 'Соёл');
+  await captureScreen(page, 'reels/empty');
+});
+
+test('video', async ({page, secondPage: editorPage}) => {
+  await signInAsEditor(editorPage);
+  await fillVideoReel(editorPage, {
+    title: 'Дөрвөн хөгийг дагаж хэлээрэй',
+    body: 'Эхлээд сонсоод, дараа нь **mā, má, mǎ, mà** гэж чангаар давтаарай.',
+  });
+  await pressButton(editorPage, 'Хадгалах');
+  await openReels(page, {isPremium: true});
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  await pressButton(page, 'Видео түр зогсоох');
+  await captureScreen(page, 'reels/video');
+});

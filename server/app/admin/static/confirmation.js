@@ -1,0 +1,6 @@
+document.addEventListener('submit', event => {
+  const {confirmation} = event.target.dataset;
+  if (confirmation && !window.confirm(confirmation)) {
+    event.preventDefault();
+  }
+});
