@@ -62,7 +62,14 @@ test('moderation and entry reports', async ({page}) => {
   await page.reload();
   await capturePage(page, 'entry-reports');
 
-  //POSTS
+  const author = await createLearner();
+  await author.apiClient.put(`/friends/requests/${reporter.user.id}`);
+  await reporter.apiClient.put(`/friends/${author.user.id}`);
+  const post = await author.apiClient.post('/posts', {
+    text: 'Хямд утас зарна! <script>alert(1)</script>',
+    attachedWordId: await findEntryId(author.database, '手机'),
+  });
+  await reporter.apiClient.post(`/posts/${post.id}/report`, {reason: 'spam'});
   await openLink(page, 'Гомдол');
   await capturePage(page, 'posts');
   await page.getByRole('button', {name: 'Нийтлэх эрхийг хаах'}).last().click();

@@ -47,6 +47,31 @@ test('loading, offline and empty', async ({page}) => {
   await captureScreen(page, 'reels/empty');
 });
 
+test('every starter reel fits a 320×568 screen', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await page.emulateMedia({reducedMotion: 'reduce'});
+  await openReels(page, {isPremium: true, settings: {targets: ['zh', 'en']}});
+  const reel = getActiveReel(page);
+  await reel.waitFor();
+  while (await reel.isVisible()) {
+    const title = await reel.getByRole('heading').textContent();
+    const overflowHeight = await reel.evaluate(card =>
+      Math.max(
+        ...[...card.children].map(
+          child => child.scrollHeight - child.clientHeight,
+        ),
+      ),
+    );
+    expect.soft(overflowHeight, title).toBe(0);
+    await pressButton(page, 'Дараагийн рийл');
+    await reel
+      .getByRole('heading')
+      .filter({hasText: title})
+      .waitFor({state: 'hidden'});
+  }
+  await page.screenshot({path: 'screenshots/reels/end.320-light.png'});
+});
+
 test('video', async ({page, secondPage: editorPage}) => {
   await signInAsEditor(editorPage);
   await fillVideoReel(editorPage, {
