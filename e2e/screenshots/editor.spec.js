@@ -34,6 +34,7 @@ test('sign-in and reels', async ({page}) => {
     body: '> 我**喝**茶。\n> *Wǒ hē chá.*\n> *Би цай уудаг.*',
   });
   await getLabel(page, 'Цаг товлох').check();
+  await page.getByLabel('Нийтлэх цаг').fill('2020-01-01T09:00');
   await expect(page.locator('blockquote')).toBeVisible();
   await capturePage(page, 'reel-form');
   await pressButton(page, 'Хадгалах');

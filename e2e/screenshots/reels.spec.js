@@ -1,5 +1,5 @@
 import {API_URL} from '../support/addresses';
-import {expect, getText, pressButton, test} from '../support/app';
+import {expect, getButton, getText, pressButton, test} from '../support/app';
 import {
   fillVideoReel,
   getActiveReel,
@@ -11,6 +11,7 @@ import {
 import {captureScreen} from '../support/screenshots';
 
 const FEED_URL = `${API_URL}/reels?*`;
+const LAST_STARTER_TITLE = 'if-ийн ард will хэрэггүй';
 
 const selectTag = (page, name) => page.getByRole('radio', {name}).click();
 
@@ -22,7 +23,7 @@ test('text reels and the daily limit', async ({page}) => {
   await captureScreen(page, 'reels/grammar');
   await pressButton(page, 'Дараагийн рийл');
   await expect(getText(page, 'Тоть Премиум')).toBeVisible();
-  await pressButton(page, 'Хаах');
+  await pressButton(page, 'Буцах');
   await captureScreen(page, 'reels/locked');
   await selectTag(page, 'Соёл');
   await captureScreen(page, 'reels/culture');
@@ -52,8 +53,8 @@ test('every starter reel fits a 320×568 screen', async ({page}) => {
   await page.emulateMedia({reducedMotion: 'reduce'});
   await openReels(page, {isPremium: true, settings: {targets: ['zh', 'en']}});
   const reel = getActiveReel(page);
-  await reel.waitFor();
-  while (await reel.isVisible()) {
+  const titles = new Set();
+  while (!titles.has(LAST_STARTER_TITLE)) {
     const title = await reel.getByRole('heading').textContent();
     const overflowHeight = await reel.evaluate(card =>
       Math.max(
@@ -62,6 +63,7 @@ test('every starter reel fits a 320×568 screen', async ({page}) => {
         ),
       ),
     );
+    titles.add(title);
     expect.soft(overflowHeight, title).toBe(0);
     await pressButton(page, 'Дараагийн рийл');
     await reel
@@ -69,6 +71,8 @@ test('every starter reel fits a 320×568 screen', async ({page}) => {
       .filter({hasText: title})
       .waitFor({state: 'hidden'});
   }
+  expect(titles.size).toBeGreaterThanOrEqual(90);
+  await expect(getText(page, 'Бүгдийг нь үзлээ!')).toBeInViewport();
   await page.screenshot({path: 'screenshots/reels/end.320-light.png'});
 });
 
@@ -81,6 +85,14 @@ test('video', async ({page, secondPage: editorPage}) => {
   await pressButton(editorPage, 'Хадгалах');
   await openReels(page, {isPremium: true});
   await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
-  await pressButton(page, 'Видео түр зогсоох');
   await captureScreen(page, 'reels/video');
+  await pressButton(page, 'Видео түр зогсоох');
+  await getButton(page, 'Видео тоглуулах').waitFor();
+  await page.screenshot({path: 'screenshots/reels/video-paused.390-light.png'});
+  await page.route(`${API_URL}/reels/*/video?*`, route => route.abort());
+  await page.locator('video').evaluate(video => {
+    video.src += '&reload';
+  });
+  await getButton(page, 'Дахин оролдох').waitFor();
+  await page.screenshot({path: 'screenshots/reels/video-error.390-light.png'});
 });

@@ -7,6 +7,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.staticfiles import StaticFiles
 from starlette.datastructures import State
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from app.admin import entry_report_pages, post_pages, reel_pages, sign_in_pages
 from app.admin.dependencies import SignInRequiredError, require_editor, verify_csrf_token
@@ -18,6 +19,10 @@ def register_error_pages(app: FastAPI) -> None:
     @app.exception_handler(SignInRequiredError)
     async def redirect_to_sign_in(_request: Request, _error: SignInRequiredError) -> Response:
         return create_redirect("/sign-in")
+
+    @app.exception_handler(ClientDisconnect)
+    async def ignore_aborted_upload(_request: Request, _error: ClientDisconnect) -> Response:
+        return Response(status_code=400)
 
     @app.exception_handler(HTTPException)
     async def show_http_error(request: Request, error: HTTPException) -> Response:

@@ -39,7 +39,7 @@ def validate_video(file: BinaryIO) -> None:
         raise ApiError(422, "video_too_large", message)
     file.seek(0)
     try:
-        with av.open(file, "r", format="mp4", metadata_errors="ignore") as container:
+        with av.open(file, "r", format="mp4") as container:
             is_supported = has_supported_codecs(container)
             duration_seconds = (container.duration or 0) / av.time_base
     except (av.FFmpegError, OSError, ValueError):

@@ -16,4 +16,4 @@ def editor(app, session):
     """A client that is signed in at /admin."""
     grant_editor_role(session, "editor@example.com")
     token = start_editor_session(session, "editor@example.com")
-    return TestClient(app, headers={"Cookie": f"{COOKIE_NAME}={token}"})
+    return TestClient(app, cookies={COOKIE_NAME: token})

@@ -5,7 +5,9 @@ from tests.records import build_entry_report, sync_records
 
 def test_queue_shows_the_entry_beside_the_report(editor, client, session):
     senses = [{"meaning_mn": "алим", "example": "我吃苹果。", "example_mn": "Би алим иддэг."}]
-    session.add(DictEntry(id="zh00001", lang="zh", headword="苹果", reading="píngguǒ", senses=senses))
+    session.add(
+        DictEntry(id="zh00001", lang="zh", headword="苹果", reading="píngguǒ", senses=senses)
+    )
     session.commit()
     sync_records(client, entryReports=[build_entry_report(comment="Утга нь дутуу")])
     page_text = editor.get("/admin/entry-reports").text

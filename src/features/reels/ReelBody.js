@@ -1,14 +1,31 @@
 import ErrorState from '../../components/ErrorState';
 import Skeleton from '../../components/Skeleton';
 import StateMessage from '../../components/StateMessage';
-import {useIsCompact} from '../../hooks/useIsCompact';
 import ReelMarkdown from './ReelMarkdown';
 import strings from './strings';
 
-const ReelBody = ({content, isLocked, error, onRetry, onOpenPaywall}) => {
-  const isCompact = useIsCompact();
+const MIN_FONT_SIZE = 14;
+const MAX_FONT_SIZE = 20;
+const FONT_SIZE_TO_PAGE_HEIGHT = 1 / 41;
+
+const calculateFontSize = pageHeight =>
+  Math.min(
+    Math.max(Math.round(pageHeight * FONT_SIZE_TO_PAGE_HEIGHT), MIN_FONT_SIZE),
+    MAX_FONT_SIZE,
+  );
+
+const ReelBody = ({
+  content,
+  pageHeight,
+  isLocked,
+  error,
+  onRetry,
+  onOpenPaywall,
+}) => {
   if (content) {
-    const fontSize = isCompact || content.videoUrl ? 14 : 18;
+    const fontSize = content.videoUrl
+      ? MIN_FONT_SIZE
+      : calculateFontSize(pageHeight);
     return <ReelMarkdown source={content.body} fontSize={fontSize} />;
   }
   if (isLocked) {

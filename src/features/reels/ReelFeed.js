@@ -73,6 +73,7 @@ const ReelFeed = ({feedKey, filters, endAction}) => {
         }>
         <ReelBody
           content={reel.content}
+          pageHeight={pageHeight}
           isLocked={isLocked(reel)}
           error={feed.getViewError(reel)}
           onRetry={() => feed.recordView(reel)}

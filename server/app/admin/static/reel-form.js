@@ -26,6 +26,8 @@ const updatePreview = async () => {
 
 form.addEventListener('input', () => {
   hasUnsavedChanges = true;
+  form.elements.scheduled_at.required =
+    form.elements.status.value === 'scheduled';
   clearTimeout(previewTimer);
   previewTimer = setTimeout(updatePreview, PREVIEW_DELAY_MS);
 });

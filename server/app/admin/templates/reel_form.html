@@ -7,6 +7,7 @@
 {% endblock %}
 {% block content %}
 <h1>{{ self.title() }}</h1>
+{% if error_codes %}<p class="error">Хадгалж чадсангүй. Доорх алдааг засаарай.</p>{% endif %}
 <div class="reel-editor">
   <form id="reel-form" class="card stack" method="post" enctype="multipart/form-data">
     {{ macros.render_csrf_input() }}
