@@ -98,7 +98,7 @@ const CheckoutPanel = ({checkout, subscriptionQuery}) => {
     );
   }
   if (queries.some(query => query.isPending)) {
-    return <Skeleton heights={[94, CONTROL_HEIGHT]} />;
+    return <Skeleton heights={[94, CONTROL_HEIGHT, 24]} />;
   }
   return <PlanForm plans={plansQuery.data} checkout={checkout} />;
 };

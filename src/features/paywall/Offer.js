@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import Banner from '../../components/Banner';
 import Hero from '../../components/Hero';
 import IconButton from '../../components/IconButton';
@@ -31,11 +32,15 @@ const Offer = ({reason = 'default', subscription}) => {
         </Text>
       </Hero>
       <Benefits />
-      <Text variant="caption" size={12} align="center">
+      <Text variant="caption" size={12} align="center" style={styles.terms}>
         {strings.formatRenewalTerms(billing.store)}
       </Text>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  terms: {marginTop: 'auto', paddingHorizontal: 8},
+});
 
 export default Offer;

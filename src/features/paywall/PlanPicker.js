@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     ...createBrandCorners(RADIUS.card),
     borderWidth: 2,
     flex: 1,
-    paddingHorizontal: GAP,
+    paddingHorizontal: 10,
     paddingVertical: 8,
   },
   line: {

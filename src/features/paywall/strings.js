@@ -11,7 +11,7 @@ export default {
     reels: {title: 'Бүх рийл', description: 'Зөвлөгөө, соёл, дүрэм'},
     explain: {
       title: 'AI тайлбар',
-      description: 'Хэрэглээ, цээжлэх арга, жишээ',
+      description: 'Цээжлэх арга, нэмэлт жишээ',
     },
   },
   buy: 'Худалдан авах',
