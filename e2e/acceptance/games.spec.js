@@ -6,7 +6,7 @@ test('the fourth game of a free learner’s day opens the Paywall, also offline'
   page,
   context,
 }) => {
-  const learner = await createLearner();
+  const learner = await createLearner({settings: {targets: ['en']}});
   await saveResults(learner, [{game: 'match'}, {game: 'memory'}]);
   await openHub(page, learner);
   await context.setOffline(true);

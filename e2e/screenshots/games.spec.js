@@ -1,5 +1,15 @@
+import {createGroup} from '../../src/db/groups';
 import {MS_PER_DAY} from '../../src/domain/dates';
-import {expect, getButton, getText, pressButton, test} from '../support/app';
+import {findEntryId} from '../../test/database';
+import {
+  expect,
+  getButton,
+  getText,
+  openApp,
+  openTab,
+  pressButton,
+  test,
+} from '../support/app';
 import {createLearner} from '../support/devices';
 import {
   answerFalling,
@@ -119,4 +129,22 @@ test('tone and sentence games', async ({page}) => {
   await captureScreen(page, 'games/sentence-wrong');
   await pressButton(page, 'Дуу яагаад гарахгүй байна вэ?');
   await captureScreen(page, 'games/no-voice');
+});
+
+test('a group with too few words', async ({page}) => {
+  const learner = await createLearner();
+  await createGroup(learner.database, {
+    name: 'Хоол',
+    lang: 'zh',
+    cardIds: [await findEntryId(learner.database, '苹果')],
+  });
+  await learner.syncDatabase();
+  await openApp(page, learner);
+  await openTab(page, 'Багц');
+  await page.getByText('Хоол', {exact: true}).click();
+  await pressButton(page, 'Тоглох');
+  await captureScreen(page, 'games/hub-group');
+  await pressButton(page, /Хос тааруулах/);
+  await expect(getText(page, 'Үг хүрэлцэхгүй байна')).toBeVisible();
+  await captureScreen(page, 'games/too-few-words');
 });

@@ -1,22 +1,18 @@
+import {normalizeText} from '../words';
+
 const QUALIFIER_PATTERN = /[(（].*?[)）]/g;
 // A separator inside parentheses belongs to the qualifier.
 const GLOSS_PATTERN = /(?:[(（].*?[)）]|[^,;/，；、\n])+/g;
 const MAX_QUALIFIED_LABEL_LENGTH = 26;
 const MAX_LABEL_LENGTH = 40;
 
-const collapseSpaces = text => text.replace(/\s+/g, ' ').trim();
-
 const splitGlosses = meaning =>
-  (meaning.match(GLOSS_PATTERN) ?? []).map(collapseSpaces).filter(Boolean);
+  (meaning.match(GLOSS_PATTERN) ?? []).map(normalizeText).filter(Boolean);
 
 const removeQualifiers = gloss =>
-  collapseSpaces(gloss.replace(QUALIFIER_PATTERN, '')) || gloss;
+  normalizeText(gloss.replace(QUALIFIER_PATTERN, '')) || gloss;
 
-const normalizeText = text =>
-  text
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/[.!?]+$/, '');
+const toConflictKey = text => text.toLowerCase().replace(/[.!?]+$/, '');
 
 /** Returns the first gloss of a study item, shortened for a tile. */
 export const getMeaningLabel = ({meaningMn}) => {
@@ -34,7 +30,7 @@ const listConflictKeys = item =>
     .flatMap(splitGlosses)
     .map(removeQualifiers)
     .concat(item.headword, getMeaningLabel(item))
-    .map(normalizeText);
+    .map(toConflictKey);
 
 /** Selects the first `maxCount` items of which no two share a headword or a gloss. */
 export const selectDistinctItems = (items, maxCount = items.length) => {

@@ -1,6 +1,7 @@
 // Sentence building. `selection` holds the tiles of the built sentence, in order.
 import {shuffleList} from '../lists';
 import {MAX_TILE_COUNT, MIN_TILE_COUNT, splitTiles} from '../sentenceTiles';
+import {normalizeText} from '../words';
 import {
   advanceQuestion,
   createQuestionRound,
@@ -16,7 +17,7 @@ const CHINESE_CHARACTER_TOKEN = /[〇\u3400-\u9fff]|[a-z\d]+/gi;
 const ALWAYS_CAPITALIZED = /^(I$|I['’]|(Mr|Mrs|Ms|Dr)\.|.+[A-Z]|Mongol)/;
 
 const splitWords = ({lang, headword}, text) => {
-  const words = splitTiles(text.replace(/\s+/g, ' ')).filter(Boolean);
+  const words = splitTiles(normalizeText(text)).filter(Boolean);
   if (lang === 'zh') {
     // A learner types a Chinese example without spaces.
     return words.length < MIN_TILE_COUNT

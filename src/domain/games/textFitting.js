@@ -5,9 +5,9 @@ const MIN_UNBROKEN_FONT_SIZE = 12;
 
 export const TILE_LINE_HEIGHT_RATIO = 1.25;
 
-// Approximate advance widths in Nunito and Noto Sans SC, as a share of the font size.
+// Advance widths in Nunito and Noto Sans SC as a share of the font size, rounded up.
 const GLYPH_WIDTHS = [
-  [/[\u2026-\uffff]/, 1],
+  [/[\u2026-\uffff]/, 1.1],
   [/[ЖШЩЮMW]/, 1.12],
   [/[жшщюфmw]/, 0.88],
   [/[мыА-ЯЁӨҮA-Z]/, 0.76],

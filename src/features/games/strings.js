@@ -21,8 +21,8 @@ export default {
   notPlayed: 'Тоглож үзээгүй',
   unlimited: 'Хязгааргүй',
   noFreeGames: 'Эрх дууссан',
-  limitTitle: 'Хязгааргүй тоглох уу?',
-  limitMessage: 'Премиум аваарай. Үнэгүй эрх тань маргааш сэргэнэ.',
+  limitTitle: 'Өшөө тоглох уу?',
+  limitMessage: 'Премиум эрхтэй бол хязгааргүй. Үнэгүй эрх маргааш сэргэнэ.',
 
   tooFewWordsTitle: 'Үг хүрэлцэхгүй байна',
   addWord: 'Үг нэмэх',

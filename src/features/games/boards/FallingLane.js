@@ -12,10 +12,10 @@ const TILE_HEIGHT = 84;
 const MAX_START_OFFSET = 0.18;
 
 /**
- * One falling tile. The stationary lane takes the touch, because Android can drop a press on a view
- * that the UI thread is moving.
+ * One falling tile, filled with the accent `color` if that is set. The stationary lane takes the
+ * touch, because Android can drop a press on a view that the UI thread is moving.
  */
-const FallingLane = ({tile, status, size, progress, onPress}) => {
+const FallingLane = ({tile, status, color, size, progress, onPress}) => {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
   const distance = size.height - TILE_HEIGHT;
@@ -40,8 +40,21 @@ const FallingLane = ({tile, status, size, progress, onPress}) => {
         {backgroundColor: pressed ? colors.outline : colors.surfaceVariant},
       ]}>
       <Animated.View style={[styles.tileContainer, fallStyle]}>
-        <Tile status={status} style={styles.tile}>
-          <TileLabel tile={tile} width={size.width} height={TILE_HEIGHT} />
+        <Tile
+          status={status}
+          style={styles.tile}
+          contentStyle={
+            color && {
+              backgroundColor: colors[color],
+              borderColor: colors[color],
+            }
+          }>
+          <TileLabel
+            tile={tile}
+            width={size.width}
+            height={TILE_HEIGHT}
+            color={color && 'onAccent'}
+          />
         </Tile>
       </Animated.View>
     </Pressable>

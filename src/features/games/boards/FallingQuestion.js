@@ -12,6 +12,7 @@ import {CELL_GAP} from './TileGrid';
 import {useFallProgress} from './useFallProgress';
 
 const BOUNDARY_HEIGHT = 8;
+const LANE_COLORS = ['cyan', 'yellow', 'brand'];
 
 /** The lanes of one question. With reduced motion the tiles stand still and the boundary shrinks. */
 const FallingQuestion = ({session: {state, dispatch, isPaused}, cellSize}) => {
@@ -29,11 +30,12 @@ const FallingQuestion = ({session: {state, dispatch, isPaused}, cellSize}) => {
   const laneHeight = cellSize.height - CELL_GAP - BOUNDARY_HEIGHT;
   return (
     <>
-      {tiles.map(tile => (
+      {tiles.map((tile, laneIndex) => (
         <FallingLane
           key={tile.item.id}
           tile={tile}
           status={getTileStatus(state, tile, tile.item === item)}
+          color={state.feedback ? undefined : LANE_COLORS[laneIndex]}
           size={{width: cellSize.width, height: laneHeight}}
           progress={progress}
           onPress={() => dispatch({type: 'select', tile})}

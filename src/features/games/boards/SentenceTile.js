@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {useIsCompact} from '../../../hooks/useIsCompact';
-import {MIN_TARGET_SIZE, RADIUS, useColors} from '../../../theme';
+import {MIN_TARGET_SIZE, useColors} from '../../../theme';
 
 /** A word of a sentence. With `isUsed`, an empty slot of the same size. */
 const SentenceTile = ({
@@ -55,7 +55,7 @@ const SentenceTile = ({
 
 const styles = StyleSheet.create({
   tile: {
-    borderRadius: RADIUS.button,
+    borderRadius: 12,
     borderWidth: 2,
     justifyContent: 'center',
     minWidth: MIN_TARGET_SIZE,

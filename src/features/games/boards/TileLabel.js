@@ -15,7 +15,12 @@ const READING_HEIGHT = 16;
 const READING_GLYPH_WIDTH = 0.6;
 
 /** A headword or a meaning, fitted to a tile of `width` × `height`. */
-const TileLabel = ({tile: {item, text, isHeadword}, width, height}) => {
+const TileLabel = ({
+  tile: {item, text, isHeadword},
+  width,
+  height,
+  color = 'heading',
+}) => {
   const {fontScale} = useWindowDimensions();
   const isHan = isHeadword && item.lang === 'zh';
   const contentWidth = width - 2 * TILE_INSET;
@@ -28,7 +33,7 @@ const TileLabel = ({tile: {item, text, isHeadword}, width, height}) => {
     <>
       <Text
         variant={isHeadword ? 'label' : 'body'}
-        color="heading"
+        color={color}
         size={fontSize}
         align="center"
         allowFontScaling={false}
