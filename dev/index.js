@@ -7,6 +7,7 @@ import {createSessionApiClient} from '../src/services/session';
 import {API_URL} from './addresses';
 import {fakeBilling} from './billing.fake';
 import {createBrowserServices} from './browser/browserServices';
+import {ignorePlaybackInterruptions} from './browser/playbackInterruptions';
 import {crashReporterFake} from './crashReporter.fake';
 import {createPushFake} from './push.fake';
 
@@ -21,6 +22,10 @@ const services = {
   ...createDeviceServices(),
   ...(Platform.OS === 'web' && createBrowserServices()),
 };
+
+if (Platform.OS === 'web') {
+  ignorePlaybackInterruptions();
+}
 
 const DevelopmentApp = () => <App services={services} />;
 

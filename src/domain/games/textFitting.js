@@ -5,7 +5,7 @@ const MIN_UNBROKEN_FONT_SIZE = 12;
 
 export const TILE_LINE_HEIGHT_RATIO = 1.25;
 
-// Advance widths in Nunito and Noto Sans SC as a share of the font size, rounded up.
+// Approximate advance widths in Nunito and Noto Sans SC, as a share of the font size.
 const GLYPH_WIDTHS = [
   [/[\u2026-\uffff]/, 1.1],
   [/[ЖШЩЮMW]/, 1.12],
