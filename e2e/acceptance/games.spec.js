@@ -20,9 +20,14 @@ test('the fourth game of a free learner’s day opens the Paywall, also offline'
   await pressButton(page, 'Хаалттай карт 1');
   await pressButton(page, 'Хаалттай карт 2');
   await quitGame(page);
+
+  const paywallHeading = page.getByRole('heading', {name: 'Тоть Премиум'});
+  await pressButton(page, 'Дахин тоглох');
+  await expect(paywallHeading).toBeVisible();
+  await pressButton(page, 'Буцах');
   await pressButton(page, 'Дуусгах');
   await expect(getText(page, 'Эрх дууссан')).toBeVisible();
 
   await pressButton(page, /Хос тааруулах/);
-  await expect(page.getByRole('heading', {name: 'Тоть Премиум'})).toBeVisible();
+  await expect(paywallHeading).toBeVisible();
 });

@@ -7,7 +7,8 @@ import {RADIUS, useColors} from '../../../theme';
 import Tile from './Tile';
 import TileLabel from './TileLabel';
 
-const TILE_HEIGHT = 84;
+const TILE_HEIGHT = 94;
+const LABEL_HEIGHT = 84;
 // As a share of the fall distance.
 const MAX_START_OFFSET = 0.18;
 
@@ -52,7 +53,7 @@ const FallingLane = ({tile, status, color, size, progress, onPress}) => {
           <TileLabel
             tile={tile}
             width={size.width}
-            height={TILE_HEIGHT}
+            height={LABEL_HEIGHT}
             color={color && 'onAccent'}
           />
         </Tile>
