@@ -1,5 +1,9 @@
 import {getTone, joinSyllables, splitSyllables} from '../domain/pinyin';
+import {ERHUA_SUFFIX} from '../domain/pinyinSyllables';
 import Text from './Text';
+
+// Longer readings are spaced, so that they wrap between syllables.
+const MAX_JOINED_SYLLABLE_COUNT = 3;
 
 /** Returns the syllable at `index`, with the apostrophe that joining puts before it. */
 const getJoinedSyllable = (syllables, index) =>
@@ -28,7 +32,11 @@ const Reading = ({lang, reading, size = 16, ...props}) => {
           variant="readingBold"
           size={size}
           color={`tone${getTone(syllable)}`}>
-          {getJoinedSyllable(syllables, index)}
+          {index > 0 &&
+          syllables.length > MAX_JOINED_SYLLABLE_COUNT &&
+          syllable !== ERHUA_SUFFIX
+            ? ` ${syllable}`
+            : getJoinedSyllable(syllables, index)}
         </Text>
       )) ?? reading}
     </Text>
