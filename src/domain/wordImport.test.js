@@ -113,6 +113,8 @@ test.each([
     'go\tявах\tGo home.\tХарь.',
     createWord('en', 'go', '', 'явах', [{text: 'Go home.', mn: 'Харь.'}]),
   ],
+  ['<b>书</b>\t<i>ном</i>', createWord('zh', '书', '', 'ном')],
+  ['tag,<b>шошго</b>', createWord('en', 'tag', '', '<b>шошго</b>')],
   ['朋友', createWord('zh', '朋友', '', '')],
 ])('%j is one word', (text, expectedWord) => {
   expect(parseWordList(text).words).toEqual([expectedWord]);

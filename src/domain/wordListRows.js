@@ -80,7 +80,7 @@ export const readRows = (
     }
     const {cells, lineCount} = parseRow(lines, lineIndex, delimiter);
     // Older Anki versions write markup without the #html header.
-    const hasMarkup = isHtml || /<\/\w+>|<br>|&nbsp;/.test(text);
+    const hasMarkup = isHtml || /<\/\w+>|<br>|&nbsp;/.test(cells?.[0] ?? '');
     rows.push({
       lineNumber: lineIndex + 1,
       text: text.trim(),

@@ -11,7 +11,7 @@ from tests.network import get_error
         ("zh", "綠茶", "lǜ chá"),
         ("zh", "⺀", None),
         ("en", "yurt", "jʊrt"),
-        ("en", "herder", "ˈhɜrdər"),
+        ("en", "worker", "ˈwɜrkər"),
         ("en", "Computer", "kəmˈpjutər"),
         ("en", "understand", "ˌʌndərˈstænd"),
         ("en", "ice-cream cone", "aɪs krim koʊn"),
