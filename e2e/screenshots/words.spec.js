@@ -73,6 +73,8 @@ test('dictionary and word detail', async ({page}) => {
   await pressButton(page, 'Буцах');
   await pressButton(page, 'Хайлтыг арилгах');
   await captureScreen(page, 'dictionary/history');
+  await page.getByRole('radio', {name: 'B1'}).click();
+  await captureScreen(page, 'dictionary/level');
 });
 
 test('decks', async ({page}) => {

@@ -1,5 +1,6 @@
 // Reads that combine the dictionary with the account's own records.
 import {listHanCharacters, normalizeHeadword} from '../domain/words';
+import {listDeckItems} from './decks';
 import {searchEntries} from './dictionary';
 import {listContainingGroupIds} from './groups';
 import {listRecords, parseRecord} from './records';
@@ -28,10 +29,17 @@ const searchOwnWords = async (database, {query, lang}) => {
   return rows.map(row => parseRecord('words', row));
 };
 
-/** Lists matching own words, then entries. `options` are those of `searchEntries`. */
+/**
+ * Lists matching own words, then entries. `options` are those of `searchEntries`. An empty query
+ * lists the whole `level`.
+ */
 export const searchItems = async (database, options) => {
+  const {query, lang, level, settings, limit} = options;
+  if (!query && level) {
+    return listDeckItems(database, {deck: {lang, level}, settings, limit});
+  }
   const [words, entries] = await Promise.all([
-    options.level ? [] : searchOwnWords(database, options),
+    level ? [] : searchOwnWords(database, options),
     searchEntries(database, options),
   ]);
   return [...words.map(convertWord), ...entries.map(convertEntry)];

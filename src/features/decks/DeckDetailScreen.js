@@ -94,6 +94,13 @@ const DeckDetailScreen = ({navigation, route}) => {
           }}>
           <Button
             variant="text"
+            label={strings.openDictionary}
+            onPress={() =>
+              navigation.popTo(ROUTES.tabs, {screen: ROUTES.dictionary})
+            }
+          />
+          <Button
+            variant="text"
             label={wordStrings.importList}
             onPress={openImport}
           />

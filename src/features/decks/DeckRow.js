@@ -43,7 +43,7 @@ const DeckRow = ({summary}) => {
       aria-label={`${title}, ${wordCount}`}
       style={styles.row}
       onPress={() => navigation.navigate(ROUTES.deckDetail, {deck})}>
-      <IconBadge icon={icon} color={color} />
+      <IconBadge icon={icon} color={color} size={40} />
       <View style={styles.fill}>
         <Text variant="heading" size={17} numberOfLines={2}>
           {title}

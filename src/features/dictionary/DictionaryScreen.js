@@ -10,7 +10,7 @@ import {normalizeText} from '../../domain/words';
 import {useSearchHistory} from '../../hooks/useSearchHistory';
 import {useSettings} from '../../hooks/useSettings';
 import {ROUTES} from '../../navigation/routes';
-import SearchHistory from './SearchHistory';
+import EmptyQueryView from './EmptyQueryView';
 import SearchResults from './SearchResults';
 import strings from './strings';
 
@@ -28,6 +28,7 @@ const DictionaryScreen = ({navigation}) => {
   const [text, setText] = useState('');
   const [{lang, level}, setFilter] = useState({lang: targets[0], level: null});
   const query = normalizeText(text);
+  const search = {query, lang, level};
 
   const selectLanguage = value => setFilter({lang: value, level: null});
   const recordSearch = () => {
@@ -66,12 +67,16 @@ const DictionaryScreen = ({navigation}) => {
       />
       {query ? (
         <SearchResults
-          search={{query, lang, level}}
+          search={search}
           onOpenItem={openItem}
           onChangeFilter={setFilter}
         />
       ) : (
-        <SearchHistory lang={lang} onSelect={repeatSearch} />
+        <EmptyQueryView
+          search={search}
+          onOpenItem={openItem}
+          onRepeatSearch={repeatSearch}
+        />
       )}
     </Screen>
   );

@@ -4,35 +4,21 @@ import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
-import StateMessage from '../../components/StateMessage';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import wordStrings from '../../components/words/strings';
-import {useSearchHistory} from '../../hooks/useSearchHistory';
-import ScrollArea from './ScrollArea';
+import {GAP} from '../../theme';
 import strings from './strings';
 
-const SearchHistory = ({lang, onSelect}) => {
-  const {history, clearHistory} = useSearchHistory();
+const SearchHistory = ({history, onSelect, onClear}) => {
   const [isConfirming, setIsConfirming] = useState(false);
   const confirmClearing = () => {
     setIsConfirming(false);
-    clearHistory();
+    onClear();
   };
 
-  if (history.length === 0) {
-    return (
-      <ScrollArea>
-        <StateMessage
-          pose="default"
-          title={strings.introTitle}
-          message={strings.introMessages[lang]}
-        />
-      </ScrollArea>
-    );
-  }
   return (
-    <ScrollArea>
+    <View style={styles.container}>
       <View style={styles.header}>
         <Text role="heading" variant="heading" style={styles.title}>
           {strings.historyTitle}
@@ -65,11 +51,12 @@ const SearchHistory = ({lang, onSelect}) => {
           onDismiss={() => setIsConfirming(false)}
         />
       )}
-    </ScrollArea>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  container: {paddingBottom: GAP},
   header: {alignItems: 'center', flexDirection: 'row', marginRight: -12},
   title: {flex: 1},
 });

@@ -8,7 +8,7 @@ import {useLocalListQuery} from '../../hooks/useLocalListQuery';
 import {useSettings} from '../../hooks/useSettings';
 import NoResults from './NoResults';
 
-const SearchResults = ({search, onOpenItem, onChangeFilter}) => {
+const SearchResults = ({search, header, onOpenItem, onChangeFilter}) => {
   const settings = useSettings();
   const listRef = useRef(null);
   const {listQuery, loadMoreRows} = useLocalListQuery(
@@ -28,6 +28,7 @@ const SearchResults = ({search, onOpenItem, onChangeFilter}) => {
           <VirtualListCard
             ref={listRef}
             rows={items}
+            ListHeaderComponent={header}
             onEndReached={loadMoreRows}
             renderRow={item => (
               <WordRow item={item} onPress={() => onOpenItem(item)}>
