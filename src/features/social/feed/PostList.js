@@ -14,9 +14,6 @@ import PostCard from './PostCard';
 import strings from './strings';
 import {usePostLikes} from './usePostLikes';
 
-// A new post scrolls into view near the top, and moves nothing further down.
-const CONTENT_POSITION = {autoscrollToTopThreshold: 120};
-
 const PostList = ({feedQuery}) => {
   const now = useCurrentTime();
   const refreshProps = usePullToRefresh(feedQuery);
@@ -50,7 +47,7 @@ const PostList = ({feedQuery}) => {
         }
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
-        maintainVisibleContentPosition={CONTENT_POSITION}
+        maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.content}
         {...refreshProps}
       />

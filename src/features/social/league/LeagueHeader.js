@@ -12,7 +12,8 @@ import strings from './strings';
 const BADGE_SIZE = 42;
 
 const LeagueHeader = ({league, fetchedAt}) => {
-  const currentBadgeSize = useIsCompact() ? 56 : 72;
+  const isCompact = useIsCompact();
+  const currentBadgeSize = isCompact ? 56 : 72;
   const elapsedMs = Math.max(0, useCurrentTime() - fetchedAt);
   const captions = [
     league.tier === TIERS.length && strings.topTier,
@@ -45,7 +46,7 @@ const LeagueHeader = ({league, fetchedAt}) => {
       <Text role="heading" variant="title" align="center">
         {userStrings.formatLeague(getTier(league.tier).name)}
       </Text>
-      <Text color="muted" size={15} align="center">
+      <Text color="muted" size={isCompact ? 13 : 15} align="center">
         {captions.filter(Boolean).join(' · ')}
       </Text>
     </View>

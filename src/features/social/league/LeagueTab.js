@@ -1,8 +1,7 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {ScrollView, StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
-import MascotPrompt from '../../../components/MascotPrompt';
-import Text from '../../../components/Text';
+import StateMessage from '../../../components/StateMessage';
 import {ROUTES} from '../../../navigation/routes';
 import {useLeagueQuery} from '../queries';
 import ServerQueryView from '../ServerQueryView';
@@ -17,14 +16,11 @@ const JoinPrompt = () => {
   return (
     <>
       <ScrollView contentContainerStyle={styles.prompt}>
-        <MascotPrompt>
-          <Text role="heading" variant="heading">
-            {strings.notJoined}
-          </Text>
-          <Text color="muted" size={15}>
-            {strings.notJoinedHint}
-          </Text>
-        </MascotPrompt>
+        <StateMessage
+          pose="default"
+          title={strings.notJoined}
+          message={strings.notJoinedHint}
+        />
       </ScrollView>
       <Button
         icon="lightning-bolt"

@@ -1,8 +1,8 @@
 export default {
   continue: 'Үргэлжлүүлэх',
   demotionZone: 'Буурах бүс',
-  notJoined: 'Энэ долоо хоногийн лигт нэгдээрэй',
-  notJoinedHint: 'Анхны XP-гээ авмагц бусад суралцагчтай өрсөлдөж эхэлнэ.',
+  notJoined: 'Лигт нэгдээрэй',
+  notJoinedHint: 'Долоо хоногийн анхны XP-гээ аваад өрсөлдөж эхлээрэй.',
   promotionZone: 'Дэвших бүс',
   startReview: 'XP цуглуулах',
   topTier: 'Хамгийн дээд лиг',
@@ -14,7 +14,7 @@ export default {
       return `${days} өдөр ${hours} цаг үлдлээ`;
     }
     return hours > 0
-      ? `${hours} цаг ${minutes} минут үлдлээ`
+      ? `${hours} цаг ${minutes} мин үлдлээ`
       : `${Math.max(minutes, 1)} минут үлдлээ`;
   },
   formatResult: (rank, xp) =>
