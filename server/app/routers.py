@@ -11,8 +11,8 @@ from app.live.router import router as live_router
 from app.oauth.router import router as oauth_router
 from app.posts.router import router as posts_router
 from app.push.router import router as push_router
-from app.reels.router import router as reels_router
 from app.readings.router import router as readings_router
+from app.reels.router import router as reels_router
 from app.speech.router import router as speech_router
 from app.subscriptions.router import router as subscriptions_router
 from app.sync.router import router as sync_router
