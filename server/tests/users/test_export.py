@@ -1,3 +1,4 @@
+from app.friends.models import Friendship, UserBlock
 from app.oauth.models import OAuthIdentity
 from tests.network import get_error
 from tests.records import build_review_log, build_word, sync_records
@@ -14,6 +15,20 @@ def test_export_holds_the_account_and_its_records(client):
 def test_export_omits_records_of_other_users(client, create_client):
     sync_records(create_client("other@example.com"), words=[build_word()])
     assert client.get("/account/export").json()["records"]["words"] == []
+
+
+def test_export_holds_a_friendship_that_the_other_user_requested(client, create_client, session):
+    other_id = create_client("other@example.com").user_id
+    session.add(Friendship(user_a=other_id, user_b=client.user_id))
+    session.commit()
+    assert len(client.get("/account/export").json()["records"]["friendships"]) == 1
+
+
+def test_export_does_not_reveal_who_blocked_the_user(client, create_client, session):
+    other_id = create_client("other@example.com").user_id
+    session.add(UserBlock(user_id=other_id, blocked_user_id=client.user_id))
+    session.commit()
+    assert client.get("/account/export").json()["records"]["userBlocks"] == []
 
 
 def test_export_omits_credentials(client, session):
