@@ -1,13 +1,13 @@
 // A deck is `{groupId}`, `{lang, level}` or `{isOwnWords: true}`.
 import {getSyllabus, LEVELS} from '../domain/levels';
+import {CARD_STATE} from './cardPreferences';
 import {listGroups} from './groups';
 import {getSettings} from './settings';
 import {listStudyItems} from './studyItems';
-
-const NO_LIMIT = -1;
+import {NO_LIMIT} from './studyQueue';
 
 /** Builds the statement that selects a deck's `cardId` column, and the `order` of its list. */
-const buildDeckQuery = (deck, settings) => {
+export const buildDeckQuery = (deck, settings) => {
   if (deck.groupId) {
     return {
       statement: `
@@ -56,9 +56,10 @@ const countCardsByState = (database, deck, settings) => {
        count(*) FILTER (WHERE state = 'new') AS new,
        count(*) FILTER (WHERE state = 'learning') AS learning,
        count(*) FILTER (WHERE state = 'review') AS review,
+       count(*) FILTER (WHERE state = 'known') AS known,
        count(*) FILTER (WHERE state = 'suspended') AS suspended
      FROM (
-       SELECT iif(suspended, 'suspended', coalesce(state, 'new')) AS state FROM (${statement})
+       SELECT ${CARD_STATE} AS state FROM (${statement})
        LEFT JOIN cards ON cards.id = cardId
        LEFT JOIN cardPreferences ON cardPreferences.id = cardId
      )`,

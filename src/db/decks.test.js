@@ -57,6 +57,7 @@ test('a card has one state in its group and in its level deck', async () => {
     new: 0,
     learning: 1,
     review: 0,
+    known: 0,
     suspended: 1,
   });
   expect(levelSummary).toMatchObject({deck: {level: 1}, counts: {learning: 1}});

@@ -3,14 +3,14 @@ import {getSelectedLevel, getSyllabus} from '../domain/levels';
 import {shuffleList, shuffleRankedList} from '../domain/lists';
 import {getSettings} from './settings';
 import {listStudyItems} from './studyItems';
-import {matchUnsuspended} from './studyQueue';
+import {matchActive} from './studyQueue';
 
 // Candidates per source. The level's must include monosyllables, which are 7% of HSK 6.
 const STUDIED_CANDIDATE_COUNT = 60;
 const LEVEL_CANDIDATE_COUNT = 150;
 const GROUP_CANDIDATE_COUNT = 500;
 
-const IS_STUDIED = `state != 'new' AND NOT deleted AND ${matchUnsuspended('cards.id')}`;
+const IS_STUDIED = `state != 'new' AND NOT deleted AND ${matchActive('cards.id')}`;
 
 const listIds = async (database, sql, parameters) =>
   (await database.getAllAsync(sql, parameters)).map(row => row.id);
@@ -32,7 +32,7 @@ const listLevelCardIds = (database, lang, settings) =>
   listIds(
     database,
     `SELECT entryId AS id FROM dictionary.levelEntries AS candidates
-     WHERE syllabus = ? AND level = ? AND ${matchUnsuspended('candidates.entryId')}`,
+     WHERE syllabus = ? AND level = ? AND ${matchActive('candidates.entryId')}`,
     [getSyllabus(lang, settings), getSelectedLevel(lang, settings)],
   );
 
@@ -42,7 +42,7 @@ const listGroupCardIds = (database, groupId) =>
     database,
     `SELECT cardId AS id FROM groupWords AS links
      LEFT JOIN cards ON cards.id = links.cardId AND state != 'new'
-     WHERE groupId = ? AND NOT links.deleted AND ${matchUnsuspended('links.cardId')}
+     WHERE groupId = ? AND NOT links.deleted AND ${matchActive('links.cardId')}
      ORDER BY ease NULLS LAST, intervalDays`,
     [groupId],
   );

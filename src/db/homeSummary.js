@@ -3,7 +3,7 @@ import {getSelectedLevel} from '../domain/levels';
 import {getDailyTotals, getStreak, listDailyTotals} from './dailyTotals';
 import {getLevelProgress} from './levelProgress';
 import {getSettings} from './settings';
-import {countDueCards, listNewCardIds} from './studyQueue';
+import {countDueCards, hasBacklog, listNewCardIds} from './studyQueue';
 
 export const countCardsDueTomorrow = async (database, now) =>
   countDueCards(database, {
@@ -36,6 +36,7 @@ export const getHomeSummary = async (database, now) => {
     streak,
     todayXp: todayTotals.xp,
     dueCount,
+    hasBacklog: await hasBacklog(database, {settings, now}),
     newCount: newCardIds.length,
     week: weekDates.map(localDate => ({
       localDate,

@@ -1,11 +1,17 @@
 import {getSyllabus} from '../domain/levels';
 
-/** Counts the entries of a level, and those among them that have been graded. */
+/**
+ * Counts the entries of a level. `startedCount` counts the graded ones and `learnedCount` those in
+ * the review state; both include the entries marked as known.
+ */
 export const getLevelProgress = async (database, {lang, level, settings}) => {
   const counts = await database.getFirstAsync(
-    `SELECT count(*) AS totalCount, count(cards.id) AS startedCount
+    `SELECT count(*) AS totalCount,
+       count(*) FILTER (WHERE known OR state != 'new') AS startedCount,
+       count(*) FILTER (WHERE known OR state = 'review') AS learnedCount
      FROM dictionary.levelEntries
-     LEFT JOIN cards ON cards.id = levelEntries.entryId AND cards.state != 'new'
+     LEFT JOIN cards ON cards.id = levelEntries.entryId
+     LEFT JOIN cardPreferences ON cardPreferences.id = levelEntries.entryId
      WHERE syllabus = ? AND level = ?`,
     [getSyllabus(lang, settings), level],
   );

@@ -91,10 +91,18 @@ const CREATE_WEAKNESS_INDEX = `
   CREATE INDEX cardsByWeakness ON cards (substr(entryId, 1, 2), ease, intervalDays)
   WHERE state != 'new' AND NOT deleted`;
 
+const ADD_KNOWN_PREFERENCE =
+  'ALTER TABLE cardPreferences ADD COLUMN known INTEGER NOT NULL DEFAULT 0';
+
+const CREATE_LAPSES_INDEX =
+  'CREATE INDEX cardsByLapses ON cards (lapses DESC, ease) WHERE lapses > 0';
+
 /** Append only: `PRAGMA user_version` counts the migrations that a database has had. */
 export const MIGRATIONS = [
   CREATE_STUDY_TABLES,
   CREATE_WORD_INDEXES,
   CREATE_ENTRY_REPORTS,
   CREATE_WEAKNESS_INDEX,
+  ADD_KNOWN_PREFERENCE,
+  CREATE_LAPSES_INDEX,
 ];

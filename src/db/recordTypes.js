@@ -33,8 +33,8 @@ export const RECORD_TYPES = {
     ],
   },
   cardPreferences: {
-    fields: ['suspended', 'meaningMn'],
-    booleanFields: ['suspended'],
+    fields: ['suspended', 'known', 'meaningMn'],
+    booleanFields: ['suspended', 'known'],
   },
   reviewLogs: {
     fields: [

@@ -16,10 +16,17 @@ export const convertWord = word => ({
   isOwnWord: true,
 });
 
+const getDisplayedState = (card, preference) => {
+  if (preference?.suspended) {
+    return 'suspended';
+  }
+  return preference?.known ? 'known' : card.state;
+};
+
 /**
  * Lists study items in the order of `cardIds`, without deleted words. A study item is a dictionary
  * entry or an own word in one shape: `{id, lang, headword, reading, meaningMn, senses, examples,
- * levels, isOwnWord, ownMeaningMn, card}`. `card.state` includes suspension.
+ * levels, isOwnWord, ownMeaningMn, card}`. `card.state` can also be `suspended` or `known`.
  */
 export const listStudyItems = async (database, cardIds) => {
   const [entries, words, cards, preferences] = await Promise.all([
@@ -43,7 +50,7 @@ export const listStudyItems = async (database, cardIds) => {
         ...source,
         ownMeaningMn,
         meaningMn: ownMeaningMn ?? source.meaningMn,
-        card: preference?.suspended ? {...card, state: 'suspended'} : card,
+        card: {...card, state: getDisplayedState(card, preference)},
       };
     });
 };

@@ -3,14 +3,17 @@
 import {getLocalDate, getStartOfDay, getStartOfNextDay} from '../domain/dates';
 import {getSelectedLevel, getSyllabus, LEVELS} from '../domain/levels';
 import {interleaveLists} from '../domain/lists';
+import {ROUND_SIZE} from '../domain/reviewSession';
 import {getDailyTotals} from './dailyTotals';
+
+export const NO_LIMIT = -1;
 
 const LIVE_LINKS = `
   groupWords AS links JOIN groups ON groups.id = links.groupId
   WHERE NOT links.deleted AND NOT groups.deleted`;
 
 // Each of these builds a SQL condition on the card id in the column `cardId`.
-export const matchUnsuspended = cardId =>
+export const matchActive = cardId =>
   `NOT EXISTS (SELECT 1 FROM cardPreferences WHERE id = ${cardId} AND suspended)`;
 const matchUnstarted = cardId =>
   `NOT EXISTS (SELECT 1 FROM cards WHERE id = ${cardId} AND state != 'new')`;
@@ -50,20 +53,26 @@ const buildDeckFilter = (deck, settings) => {
   };
 };
 
-const selectDueCards = (database, columns, {settings, deck, now}) => {
+/** Builds the FROM and WHERE clauses of the cards of `deck` that can be reviewed. */
+export const buildActiveCardSource = ({settings, deck}) => {
   const {condition, parameters} = buildDeckFilter(deck, settings);
+  return {
+    source: `cards WHERE ${condition} AND ${matchActive('cards.id')}
+      AND (${matchEntry('cards.id')} OR ${matchOwnWord('cards.id')})`,
+    parameters,
+  };
+};
+
+const selectDueCards = (
+  database,
+  columns,
+  {now, dueBefore = getStartOfNextDay(now), ...options},
+) => {
+  const {source, parameters} = buildActiveCardSource(options);
   return database.getAllAsync(
-    `SELECT ${columns} FROM cards
-     WHERE dueAt < $startOfNextDay AND lastReviewedAt < $startOfDay
-       AND ${condition}
-       AND ${matchUnsuspended('cards.id')}
-       AND (${matchEntry('cards.id')} OR ${matchOwnWord('cards.id')})
+    `SELECT ${columns} FROM ${source} AND dueAt < $dueBefore AND lastReviewedAt < $startOfDay
      ORDER BY dueAt`,
-    {
-      ...parameters,
-      $startOfDay: getStartOfDay(now),
-      $startOfNextDay: getStartOfNextDay(now),
-    },
+    {...parameters, $startOfDay: getStartOfDay(now), $dueBefore: dueBefore},
   );
 };
 
@@ -76,18 +85,36 @@ export const countDueCards = async (database, options) => {
   return cardCount;
 };
 
+export const listDueCards = (database, options) =>
+  selectDueCards(database, 'id, dueAt, intervalDays', options);
+
 export const listDueCardIds = async (database, options) =>
   (await selectDueCards(database, 'id', options)).map(row => row.id);
 
+/** A backlog is more than one round of cards that were due before today. */
+export const hasBacklog = async (database, options) => {
+  const dueBefore = getStartOfDay(options.now);
+  return (await countDueCards(database, {...options, dueBefore})) > ROUND_SIZE;
+};
+
+/** Lists one round of due cards, the most overdue for their interval first. */
+export const buildBacklogRound = async (database, options) => {
+  const getOverdueRatio = card => (options.now - card.dueAt) / card.intervalDays;
+  return (await listDueCards(database, options))
+    .sort((first, second) => getOverdueRatio(second) - getOverdueRatio(first))
+    .slice(0, ROUND_SIZE)
+    .map(card => card.id);
+};
+
 /** Lists unstarted own and saved words, oldest first; with `groupId`, only that group's. */
-const listNewSavedCardIds = async (database, {groupId = null, limit}) => {
+export const listNewSavedCardIds = async (database, {groupId = null, limit}) => {
   const rows = await database.getAllAsync(
     `SELECT cardId FROM (
        SELECT id AS cardId, createdAt FROM words WHERE NOT deleted AND $groupId IS NULL
        UNION ALL
        SELECT cardId, links.createdAt FROM ${LIVE_LINKS} AND ($groupId IS NULL OR groupId = $groupId)
      ) AS saved
-     WHERE ${matchUnstarted('saved.cardId')} AND ${matchUnsuspended('saved.cardId')}
+     WHERE ${matchUnstarted('saved.cardId')} AND ${matchActive('saved.cardId')}
        AND (${matchEntry('saved.cardId')} OR ${matchOwnWord('saved.cardId')})
      GROUP BY cardId ORDER BY min(createdAt), cardId LIMIT $limit`,
     {$groupId: groupId, $limit: limit},
@@ -98,7 +125,7 @@ const listNewSavedCardIds = async (database, {groupId = null, limit}) => {
 const listNewOwnWordIds = async (database, limit) => {
   const rows = await database.getAllAsync(
     `SELECT id FROM words
-     WHERE NOT deleted AND ${matchUnstarted('words.id')} AND ${matchUnsuspended('words.id')}
+     WHERE NOT deleted AND ${matchUnstarted('words.id')} AND ${matchActive('words.id')}
      ORDER BY createdAt LIMIT ?`,
     [limit],
   );
@@ -106,14 +133,14 @@ const listNewOwnWordIds = async (database, limit) => {
 };
 
 /** Lists unstarted entries by level and then by id, which is frequency order. */
-const listNewLevelCardIds = async (
+export const listNewLevelCardIds = async (
   database,
   {syllabus, minLevel, maxLevel = LEVELS.length, limit},
 ) => {
   const rows = await database.getAllAsync(
     `SELECT entryId FROM dictionary.levelEntries AS candidates
      WHERE syllabus = ? AND level BETWEEN ? AND ?
-       AND ${matchUnstarted('candidates.entryId')} AND ${matchUnsuspended('candidates.entryId')}
+       AND ${matchUnstarted('candidates.entryId')} AND ${matchActive('candidates.entryId')}
      ORDER BY level, entryId LIMIT ?`,
     [syllabus, minLevel, maxLevel, limit],
   );
@@ -124,7 +151,7 @@ const listNewLevelCardIds = async (
 export const listNewCardIds = async (database, {settings, deck, now}) => {
   const {newCardCount} = await getDailyTotals(database, getLocalDate(now));
   const limit = settings.dailyGoal - newCardCount;
-  if (limit <= 0) {
+  if (limit <= 0 || settings.newCardsPaused) {
     return [];
   }
   if (deck?.groupId) {

@@ -45,6 +45,26 @@ export const listWeekDates = localDate => {
   );
 };
 
+/** Returns the first date of the month that is `monthOffset` months after `localDate`'s. */
+export const getMonthStart = (localDate, monthOffset = 0) =>
+  dayjs.utc(localDate).startOf('month').add(monthOffset, 'month').format(DATE_FORMAT);
+
+/** Lists the weeks that overlap the month of `monthStart`. Dates of other months are null. */
+export const listMonthWeeks = monthStart => {
+  const weeks = [];
+  let week = listWeekDates(monthStart);
+  while (week[0] < getMonthStart(monthStart, 1)) {
+    weeks.push(week.map(date => (getMonthStart(date) === monthStart ? date : null)));
+    week = listWeekDates(addDays(week[0], DAYS_PER_WEEK));
+  }
+  return weeks;
+};
+
+export const parseLocalDate = localDate => {
+  const [year, month, day] = localDate.split('-').map(Number);
+  return {year, month, day};
+};
+
 /** Adds `minuteCount` to an HH:mm clock time, wrapping at midnight. */
 export const addClockMinutes = (clockTime, minuteCount) =>
   dayjs

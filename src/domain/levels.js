@@ -13,6 +13,10 @@ export const getSyllabus = (lang, settings) =>
 export const getSelectedLevel = (lang, settings) =>
   lang === 'zh' ? settings.zhLevel : parseCefrLevel(settings.enLevel);
 
+/** Returns the settings change that selects `level`. */
+export const createLevelSetting = (lang, level) =>
+  lang === 'zh' ? {zhLevel: level} : {enLevel: CEFR_LEVELS[level - 1]};
+
 /** Returns the level of an entry or study item in the selected syllabus, or null outside it. */
 export const getEntryLevel = (entry, settings) =>
   entry.levels[getSyllabus(entry.lang, settings)] ?? null;

@@ -5,6 +5,9 @@ import {NEW_CARD_XP, REVIEW_XP} from './xp';
 // A failed card returns after this many other cards, or last if fewer remain.
 const PRACTICE_GAP = 8;
 
+/** The number of cards in a round of a backlog or of a practice mode. */
+export const ROUND_SIZE = 20;
+
 export const createReviewSession = cardIds => ({
   queue: cardIds,
   totalCount: cardIds.length,
@@ -40,9 +43,10 @@ export const skipCard = session => ({
   totalCount: session.totalCount - 1,
 });
 
-export const applySuspension = session =>
+/** `flag` is the card preference that excludes the current card: `suspended` or `known`. */
+export const applyExclusion = (session, flag) =>
   advanceSession(session, skipCard(session), {
-    suspendedCardId: session.queue[0],
+    exclusion: {cardId: session.queue[0], flag},
   });
 
 export const summarizeLogs = logs => {

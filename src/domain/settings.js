@@ -7,6 +7,10 @@ export const DEFAULT_SETTINGS = {
   enLevel: 'A1',
   hskSyllabus: 'hskV3',
   dailyGoal: 10,
+  newCardsPaused: false,
+  // An exam is `{date, level}`.
+  zhExam: null,
+  enExam: null,
   reminderTime: '20:00',
   notificationsEnabled: true,
   timezone: null,

@@ -7,7 +7,7 @@ export const ROUTES = {
   // Signed in
   onboarding: 'Onboarding',
   tabs: 'Tabs',
-  review: 'Review', // {deck?: {groupId} | {lang, level} | {isOwnWords: true}}
+  review: 'Review', // {deck?: {groupId} | {lang, level} | {isOwnWords: true}, isRound?}
 
   // Tabs
   home: 'Home',
@@ -43,4 +43,8 @@ export const ROUTES = {
 
   // Study tools
   progress: 'Progress',
+  levelCheck: 'LevelCheck', // {lang?, returnRoute?}; returnRoute receives {suggestedSettings}
+  examPace: 'ExamPace', // {lang?}
+  practice: 'Practice', // {deck} or {cardIds}
+  textReader: 'TextReader',
 };

@@ -35,6 +35,7 @@ class CardPreference(SyncedRow, table=True):
     __table_args__ = (create_sequence_index("card_preferences"),)
 
     suspended: bool
+    known: bool
     meaning_mn: str | None
 
 

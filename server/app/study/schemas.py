@@ -47,6 +47,7 @@ class CardRecord(SyncedRecord):
 class CardPreferenceRecord(SyncedRecord):
     id: CardId
     suspended: bool
+    known: bool
     meaning_mn: Meaning | None
 
 

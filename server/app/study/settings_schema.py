@@ -1,16 +1,31 @@
+from datetime import date
 from typing import Annotated, Any, Literal, Self
 
-from pydantic import Field, StringConstraints, TypeAdapter, model_validator
+from pydantic import AfterValidator, BaseModel, Field, StringConstraints, TypeAdapter, model_validator
 
 from app.schemas import Language, NonBlankText
 from app.sync.base import SyncedRecord
 
+Level = Annotated[int, Field(ge=1, le=6)]
+IsoDate = Annotated[
+    str, StringConstraints(pattern=r"^\d{4}-\d{2}-\d{2}$"), AfterValidator(date.fromisoformat)
+]
+
+
+class Exam(BaseModel, extra="forbid"):
+    date: IsoDate
+    level: Level
+
+
 SETTING_TYPES: dict[str, Any] = {
     "targets": Annotated[list[Language], Field(min_length=1, max_length=2)],
-    "zhLevel": Annotated[int, Field(ge=1, le=6)],
+    "zhLevel": Level,
     "enLevel": Literal["A1", "A2", "B1", "B2", "C1", "C2"],
     "hskSyllabus": Literal["hskV3", "hskV2"],
     "dailyGoal": Annotated[int, Field(ge=5, le=50)],
+    "newCardsPaused": bool,
+    "zhExam": Exam | None,
+    "enExam": Exam | None,
     "reminderTime": Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")],
     "notificationsEnabled": bool,
     "timezone": Annotated[NonBlankText, Field(max_length=64)],
