@@ -1,6 +1,11 @@
 import {parseEntry} from '../src/db/dictionary';
 import {analyzeText} from '../src/db/textAnalysis';
-import {estimateLevel, OPTION_COUNT, QUESTION_COUNT, selectQuestionLevel} from '../src/domain/levelCheck';
+import {
+  estimateLevel,
+  OPTION_COUNT,
+  QUESTION_COUNT,
+  selectQuestionLevel,
+} from '../src/domain/levelCheck';
 import {LEVELS} from '../src/domain/levels';
 import {createSeededRandom} from './games';
 
@@ -37,17 +42,24 @@ export const measureLevelCheck = ({curve, guessRate}) => {
       while (answers.length < QUESTION_COUNT) {
         const level = selectQuestionLevel(answers);
         const knownShare = KNOWLEDGE_CURVES[curve](level - learnerLevel);
-        answers.push({level, outcome: simulateOutcome({knownShare, guessRate, random})});
+        answers.push({
+          level,
+          outcome: simulateOutcome({knownShare, guessRate, random}),
+        });
       }
       return Math.abs(estimateLevel(answers) - learnerLevel);
     }),
   );
-  const getShareWithin = maxError => errors.filter(error => error <= maxError).length / errors.length;
+  const getShareWithin = maxError =>
+    errors.filter(error => error <= maxError).length / errors.length;
   return {exactShare: getShareWithin(0), withinOneShare: getShareWithin(1)};
 };
 
 export const listExampleTexts = async (database, lang) => {
-  const rows = await database.getAllAsync('SELECT * FROM dictionary.entries WHERE lang = ? ORDER BY id', [lang]);
+  const rows = await database.getAllAsync(
+    'SELECT * FROM dictionary.entries WHERE lang = ? ORDER BY id',
+    [lang],
+  );
   return rows.flatMap(row => parseEntry(row).examples.map(({text}) => text));
 };
 
@@ -62,10 +74,17 @@ const listHanBoundaries = words => {
 
 /** Splits every Chinese example without its spaces. Boundaries at punctuation are not counted. */
 export const measureSegmentation = async database => {
-  const expectedWords = (await listExampleTexts(database, 'zh')).join('\n').split(' ');
+  const expectedWords = (await listExampleTexts(database, 'zh'))
+    .join('\n')
+    .split(' ');
   const {tokens} = await analyzeText(database, expectedWords.join(''));
   const expectedBoundaries = new Set(listHanBoundaries(expectedWords));
   const boundaries = listHanBoundaries(tokens.map(token => token.text));
-  const matchCount = boundaries.filter(offset => expectedBoundaries.has(offset)).length;
-  return {recall: matchCount / expectedBoundaries.size, precision: matchCount / boundaries.length};
+  const matchCount = boundaries.filter(offset =>
+    expectedBoundaries.has(offset),
+  ).length;
+  return {
+    recall: matchCount / expectedBoundaries.size,
+    precision: matchCount / boundaries.length,
+  };
 };

@@ -14,7 +14,7 @@ const strings = sharedStrings.newCardLimit;
 
 /** Explains why no new card is available, and offers a higher daily goal where that helps. */
 const NewCardLimitDialog = ({onDismiss, onGoalRaised}) => {
-  const {dailyGoal} = useSettings();
+  const {dailyGoal, newCardsPaused} = useSettings();
   const {data: totals} = useLocalQuery(
     ['todayTotals'],
     database => getDailyTotals(database, getLocalDate(Date.now())),
@@ -30,6 +30,20 @@ const NewCardLimitDialog = ({onDismiss, onGoalRaised}) => {
     return null;
   }
 
+  if (newCardsPaused) {
+    return (
+      <Dialog
+        title={strings.pausedTitle}
+        message={strings.pausedMessage}
+        action={{
+          label: strings.resume,
+          isLoading: goalUpdate.isPending,
+          onPress: () => goalUpdate.mutate({newCardsPaused: false}),
+        }}
+        onDismiss={onDismiss}
+      />
+    );
+  }
   const noticeProps = {dismissLabel: sharedStrings.acknowledge, onDismiss};
   if (totals.newCardCount < dailyGoal) {
     return (

@@ -23,12 +23,24 @@ export default {
     levelFinishedTitle: 'Шинэ үг үлдсэнгүй',
     levelFinishedMessage:
       'Эндхийн бүх үгийг үзжээ. Өөр түвшин сонгох эсвэл өөрийн үгээ нэмээрэй.',
+    pausedTitle: 'Шинэ үгийг түр зогсоосон',
+    pausedMessage: 'Өдөр бүр шинэ үг сурахаа сэргээх үү?',
+    resume: 'Сэргээх',
     formatRaiseGoal: goal => `Өдөрт ${goal} үг болгох`,
     formatRaiseGoalMessage: goal =>
       `Таны зорилго өдөрт ${goal} шинэ үг. Илүү олныг сурахын тулд зорилгоо нэмэх үү?`,
   },
   offlineHint: 'Интернет холболтоо шалгаад дахин оролдоорой.',
   ownWord: 'Миний үг',
+  paceStatuses: {
+    onTime: 'Энэ хурдаараа амжина',
+    late: 'Хурдаа нэмэх хэрэгтэй',
+    unreachable: 'Хугацаа хүрэлцэхгүй нь',
+    covered: 'Бүх үгийг үзсэн байна',
+    levelSkipped: 'Сурч буй түвшин өөр байна',
+    today: 'Шалгалт өнөөдөр',
+    past: 'Шалгалтын өдөр өнгөрсөн',
+  },
   playbackFailed: 'Дуу тоглуулж чадсангүй',
   playbackFailedHint: 'Дуу гаргаж буй өөр апп байвал хаагаад дахин оролдоорой.',
   progress: 'Явц',
@@ -39,6 +51,12 @@ export default {
   },
   retry: 'Дахин оролдох',
   syncNow: 'Одоо илгээх',
+  toolTitles: {
+    examPace: 'Шалгалтын бэлтгэл',
+    levelCheck: 'Түвшин тогтоох',
+    practice: 'Дасгал',
+    textReader: 'Эхээс үг түүх',
+  },
   // iOS has no Mongolian interface, so its menu names are given in English.
   voiceInstructions: {
     ios: 'Утасныхаа Settings › Accessibility › Spoken Content › Voices хэсгээс энэ хэлний хоолойг татаж аваарай. Дараа нь сүлжээгүй үед ч сонсож болно.',

@@ -1,4 +1,9 @@
-import {addDays, countCalendarDays, getLocalDate, getLocalTime} from '../domain/dates';
+import {
+  addDays,
+  countCalendarDays,
+  getLocalDate,
+  getLocalTime,
+} from '../domain/dates';
 import {calculateExamPace} from '../domain/examPace';
 import {getSelectedLevel, getSyllabus} from '../domain/levels';
 import {getDailyTotals} from './dailyTotals';

@@ -11,24 +11,39 @@ const CANDIDATE_COUNT = 200;
 
 /** Lists a deck's studied cards and then its new ones. Weak and early cards tend to come first. */
 const listDeckCardIds = async (database, deck, random) => {
-  const {statement, order, parameters} = buildDeckQuery(deck, await getSettings(database));
+  const {statement, order, parameters} = buildDeckQuery(
+    deck,
+    await getSettings(database),
+  );
   const rows = await database.getAllAsync(
     `WITH members AS MATERIALIZED (${statement} ORDER BY ${order})
      SELECT cardId, ease FROM members LEFT JOIN cards ON cards.id = cardId AND state != 'new'
      WHERE ${matchActive('cardId')} ORDER BY ease, intervalDays`,
     parameters,
   );
-  return [rows.filter(row => row.ease !== null), rows.filter(row => row.ease === null)]
+  return [
+    rows.filter(row => row.ease !== null),
+    rows.filter(row => row.ease === null),
+  ]
     .flatMap(partition => shuffleRankedList(partition, random))
     .map(row => row.cardId);
 };
 
 /** Lists the study items of one round of `mode`, from `cardIds` or else from `deck`. */
-export const listPracticeItems = async (database, {deck, cardIds, mode, random}) => {
-  const candidateIds = cardIds ?? (await listDeckCardIds(database, deck, random));
-  const items = await listStudyItems(database, candidateIds.slice(0, CANDIDATE_COUNT));
+export const listPracticeItems = async (
+  database,
+  {deck, cardIds, mode, random},
+) => {
+  const candidateIds =
+    cardIds ?? (await listDeckCardIds(database, deck, random));
+  const items = await listStudyItems(
+    database,
+    candidateIds.slice(0, CANDIDATE_COUNT),
+  );
   return shuffleList(
-    items.filter(item => mode !== 'typing' || canTypeAnswer(item)).slice(0, ROUND_SIZE),
+    items
+      .filter(item => mode !== 'typing' || canTypeAnswer(item))
+      .slice(0, ROUND_SIZE),
     random,
   );
 };

@@ -1,7 +1,12 @@
 // Reads daily totals and cards, never review logs, so the cost does not grow with the history.
 import {addDays, getLocalDate, getLocalTime} from '../domain/dates';
 import {LEVELS} from '../domain/levels';
-import {buildForecast, FORECAST_DAY_COUNT, RETENTION_DAY_COUNT, summarizeRetention} from '../domain/progress';
+import {
+  buildForecast,
+  FORECAST_DAY_COUNT,
+  RETENTION_DAY_COUNT,
+  summarizeRetention,
+} from '../domain/progress';
 import {getStreak, listDailyTotals} from './dailyTotals';
 import {getLevelProgress} from './levelProgress';
 import {getSettings} from './settings';
@@ -17,24 +22,33 @@ const listHardestItems = async (database, settings) => {
      ORDER BY lapses DESC, ease LIMIT ${HARDEST_WORD_COUNT}`,
     parameters,
   );
-  return listStudyItems(database, rows.map(row => row.id));
+  return listStudyItems(
+    database,
+    rows.map(row => row.id),
+  );
 };
 
 export const getProgressSummary = async (database, now) => {
   const settings = await getSettings(database);
   const today = getLocalDate(now);
   const lastForecastDate = addDays(today, FORECAST_DAY_COUNT - 1);
-  const [streak, recentTotals, dueCards, hardestItems, levels] = await Promise.all([
-    getStreak(database, today),
-    listDailyTotals(database, addDays(today, 1 - RETENTION_DAY_COUNT), today),
-    listDueCards(database, {settings, now: getLocalTime(lastForecastDate, '12:00')}),
-    listHardestItems(database, settings),
-    Promise.all(
-      settings.targets.flatMap(lang =>
-        LEVELS.map(level => getLevelProgress(database, {lang, level, settings})),
+  const [streak, recentTotals, dueCards, hardestItems, levels] =
+    await Promise.all([
+      getStreak(database, today),
+      listDailyTotals(database, addDays(today, 1 - RETENTION_DAY_COUNT), today),
+      listDueCards(database, {
+        settings,
+        now: getLocalTime(lastForecastDate, '12:00'),
+      }),
+      listHardestItems(database, settings),
+      Promise.all(
+        settings.targets.flatMap(lang =>
+          LEVELS.map(level =>
+            getLevelProgress(database, {lang, level, settings}),
+          ),
+        ),
       ),
-    ),
-  ]);
+    ]);
   return {
     today,
     streak,

@@ -99,7 +99,8 @@ export const hasBacklog = async (database, options) => {
 
 /** Lists one round of due cards, the most overdue for their interval first. */
 export const buildBacklogRound = async (database, options) => {
-  const getOverdueRatio = card => (options.now - card.dueAt) / card.intervalDays;
+  const getOverdueRatio = card =>
+    (options.now - card.dueAt) / card.intervalDays;
   return (await listDueCards(database, options))
     .sort((first, second) => getOverdueRatio(second) - getOverdueRatio(first))
     .slice(0, ROUND_SIZE)
@@ -107,7 +108,10 @@ export const buildBacklogRound = async (database, options) => {
 };
 
 /** Lists unstarted own and saved words, oldest first; with `groupId`, only that group's. */
-export const listNewSavedCardIds = async (database, {groupId = null, limit}) => {
+export const listNewSavedCardIds = async (
+  database,
+  {groupId = null, limit},
+) => {
   const rows = await database.getAllAsync(
     `SELECT cardId FROM (
        SELECT id AS cardId, createdAt FROM words WHERE NOT deleted AND $groupId IS NULL

@@ -1,9 +1,20 @@
 // Splits a pasted text with the search index and the learner's own words.
 import {indexById} from '../domain/lists';
 import {splitChineseText} from '../domain/reader/chineseTokens';
-import {hasSameWordCount, listEnglishCandidateForms, splitEnglishText} from '../domain/reader/englishTokens';
-import {detectTextLanguage, normalizePastedText} from '../domain/reader/pastedText';
-import {getWordStatus, sortByLikelihood, summarizeTokens} from '../domain/reader/wordStatus';
+import {
+  hasSameWordCount,
+  listEnglishCandidateForms,
+  splitEnglishText,
+} from '../domain/reader/englishTokens';
+import {
+  detectTextLanguage,
+  normalizePastedText,
+} from '../domain/reader/pastedText';
+import {
+  getWordStatus,
+  sortByLikelihood,
+  summarizeTokens,
+} from '../domain/reader/wordStatus';
 import {SEARCH_FIELDS} from '../domain/searchTerms';
 import {listHanCharacters} from '../domain/words';
 import {findEntriesByForms} from './dictionary';
@@ -58,8 +69,15 @@ const tokenizeChinese = async (database, text) => {
 };
 
 const tokenizeEnglish = async (database, text) => {
-  const cardIdsByForm = await findCardIds(database, 'en', listEnglishCandidateForms(text));
-  const tokens = splitEnglishText(text, form => cardIdsByForm.get(form).length > 0);
+  const cardIdsByForm = await findCardIds(
+    database,
+    'en',
+    listEnglishCandidateForms(text),
+  );
+  const tokens = splitEnglishText(
+    text,
+    form => cardIdsByForm.get(form).length > 0,
+  );
   return {tokens, cardIdsByForm};
 };
 
@@ -73,11 +91,20 @@ export const analyzeText = async (database, pastedText) => {
   const tokenizeText = lang === 'zh' ? tokenizeChinese : tokenizeEnglish;
   const {tokens, cardIdsByForm} = await tokenizeText(database, text);
   const settings = await getSettings(database);
-  const itemsById = indexById(await listStudyItems(database, [...new Set([...cardIdsByForm.values()].flat())]));
+  const itemsById = indexById(
+    await listStudyItems(database, [
+      ...new Set([...cardIdsByForm.values()].flat()),
+    ]),
+  );
   const annotateWord = token => {
-    const items = sortByLikelihood(token.form, cardIdsByForm.get(token.form).map(cardId => itemsById.get(cardId)));
+    const items = sortByLikelihood(
+      token.form,
+      cardIdsByForm.get(token.form).map(cardId => itemsById.get(cardId)),
+    );
     return {...token, items, status: getWordStatus(items[0], settings)};
   };
-  const annotatedTokens = tokens.map(token => (token.form ? annotateWord(token) : token));
+  const annotatedTokens = tokens.map(token =>
+    token.form ? annotateWord(token) : token,
+  );
   return {lang, tokens: annotatedTokens, ...summarizeTokens(annotatedTokens)};
 };

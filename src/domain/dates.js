@@ -47,14 +47,20 @@ export const listWeekDates = localDate => {
 
 /** Returns the first date of the month that is `monthOffset` months after `localDate`'s. */
 export const getMonthStart = (localDate, monthOffset = 0) =>
-  dayjs.utc(localDate).startOf('month').add(monthOffset, 'month').format(DATE_FORMAT);
+  dayjs
+    .utc(localDate)
+    .startOf('month')
+    .add(monthOffset, 'month')
+    .format(DATE_FORMAT);
 
 /** Lists the weeks that overlap the month of `monthStart`. Dates of other months are null. */
 export const listMonthWeeks = monthStart => {
   const weeks = [];
   let week = listWeekDates(monthStart);
   while (week[0] < getMonthStart(monthStart, 1)) {
-    weeks.push(week.map(date => (getMonthStart(date) === monthStart ? date : null)));
+    weeks.push(
+      week.map(date => (getMonthStart(date) === monthStart ? date : null)),
+    );
     week = listWeekDates(addDays(week[0], DAYS_PER_WEEK));
   }
   return weeks;

@@ -15,18 +15,25 @@ const DAILY_GOALS = Array.from(
 
 /** Projects `dailyGoal` over the `dayCount` study days from today to the eve of the exam. */
 const projectGoal = (workload, dailyGoal, dayCount) => {
-  const {remainingCount, savedCount, startedTodayCount, languageCount} = workload;
+  const {remainingCount, savedCount, startedTodayCount, languageCount} =
+    workload;
   const precedingCount = savedCount + Math.min(startedTodayCount, dailyGoal);
   const delayDays = precedingCount / dailyGoal;
   const entriesPerDay = Math.floor(dailyGoal / languageCount);
-  const capacity = Math.max(0, Math.floor((dayCount - delayDays) * entriesPerDay));
+  const capacity = Math.max(
+    0,
+    Math.floor((dayCount - delayDays) * entriesPerDay),
+  );
   return {
     requiredDayCount: Math.ceil(delayDays + remainingCount / entriesPerDay),
     uncoveredCount: Math.max(0, remainingCount - capacity),
   };
 };
 
-const getPaceStatus = ({workload, dailyGoal, dayCount, isLevelSkipped}, requiredGoal) => {
+const getPaceStatus = (
+  {workload, dailyGoal, dayCount, isLevelSkipped},
+  requiredGoal,
+) => {
   if (dayCount <= 0) {
     return dayCount === 0 ? 'today' : 'past';
   }
@@ -50,7 +57,9 @@ const getPaceStatus = ({workload, dailyGoal, dayCount, isLevelSkipped}, required
 export const calculateExamPace = plan => {
   const {workload, dailyGoal, dayCount} = plan;
   const requiredGoal =
-    DAILY_GOALS.find(goal => projectGoal(workload, goal, dayCount).uncoveredCount === 0) ?? null;
+    DAILY_GOALS.find(
+      goal => projectGoal(workload, goal, dayCount).uncoveredCount === 0,
+    ) ?? null;
   return {
     ...projectGoal(workload, dailyGoal, dayCount),
     requiredGoal,

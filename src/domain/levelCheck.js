@@ -21,9 +21,15 @@ const estimateGuessRate = answers => {
 };
 
 const predictCorrectRate = (learnerLevel, wordLevel, guessRate) => {
-  const distance = Math.max(-MAX_LEVEL_DISTANCE, Math.min(MAX_LEVEL_DISTANCE, wordLevel - learnerLevel));
+  const distance = Math.max(
+    -MAX_LEVEL_DISTANCE,
+    Math.min(MAX_LEVEL_DISTANCE, wordLevel - learnerLevel),
+  );
   const knownShare = KNOWN_SHARES[distance];
-  return (1 - CARELESS_RATE) * (knownShare + ((1 - knownShare) * guessRate) / OPTION_COUNT);
+  return (
+    (1 - CARELESS_RATE) *
+    (knownShare + ((1 - knownShare) * guessRate) / OPTION_COUNT)
+  );
 };
 
 /** Returns the probability of each of LEVELS, from a uniform prior. */
@@ -41,16 +47,20 @@ const calculatePosterior = answers => {
 
 const findBestLevel = scores => LEVELS[scores.indexOf(Math.max(...scores))];
 
-export const estimateLevel = answers => findBestLevel(calculatePosterior(answers));
+export const estimateLevel = answers =>
+  findBestLevel(calculatePosterior(answers));
 
 /** Selects the word level whose predicted correct rate varies most over the posterior. */
 export const selectQuestionLevel = answers => {
   const posterior = calculatePosterior(answers);
   const guessRate = estimateGuessRate(answers);
-  const calculateMean = values => sumValues(values.map((value, index) => value * posterior[index]));
+  const calculateMean = values =>
+    sumValues(values.map((value, index) => value * posterior[index]));
   return findBestLevel(
     LEVELS.map(wordLevel => {
-      const rates = LEVELS.map(level => predictCorrectRate(level, wordLevel, guessRate));
+      const rates = LEVELS.map(level =>
+        predictCorrectRate(level, wordLevel, guessRate),
+      );
       const meanRate = calculateMean(rates);
       return calculateMean(rates.map(rate => (rate - meanRate) ** 2));
     }),
@@ -65,7 +75,10 @@ export const createQuestion = ([entry, ...otherEntries], random) => {
   const similarEntries = otherEntries.filter(
     ({senses}) => senses[0].partOfSpeech === entry.senses[0].partOfSpeech,
   );
-  const options = selectDistinctItems([entry, ...similarEntries, ...otherEntries], OPTION_COUNT).map(option => ({
+  const options = selectDistinctItems(
+    [entry, ...similarEntries, ...otherEntries],
+    OPTION_COUNT,
+  ).map(option => ({
     label: getMeaningLabel(option),
     outcome: option === entry ? 'correct' : 'wrong',
   }));

@@ -23,4 +23,5 @@ export const shuffleRankedList = (list, random) =>
 export const indexById = list =>
   new Map(list.map(element => [element.id, element]));
 
-export const sumValues = values => values.reduce((sum, value) => sum + value, 0);
+export const sumValues = values =>
+  values.reduce((sum, value) => sum + value, 0);

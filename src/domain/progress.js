@@ -6,12 +6,17 @@ export const RETENTION_DAY_COUNT = 30;
 
 /** Retention is the share of reviews that passed, without first grades. Null with no review. */
 export const summarizeRetention = dailyTotals => {
-  const reviewCount = sumValues(dailyTotals.map(totals => totals.cardCount - totals.newCardCount));
-  const recalledCount = sumValues(dailyTotals.map(totals => totals.recalledCount));
+  const reviewCount = sumValues(
+    dailyTotals.map(totals => totals.cardCount - totals.newCardCount),
+  );
+  const recalledCount = sumValues(
+    dailyTotals.map(totals => totals.recalledCount),
+  );
   return {
     reviewCount,
     recalledCount,
-    percent: reviewCount > 0 ? Math.round((100 * recalledCount) / reviewCount) : null,
+    percent:
+      reviewCount > 0 ? Math.round((100 * recalledCount) / reviewCount) : null,
   };
 };
 
@@ -21,6 +26,8 @@ export const buildForecast = (cards, today) =>
     const localDate = addDays(today, dayIndex);
     const startTime = dayIndex === 0 ? 0 : getLocalTime(localDate, '00:00');
     const endTime = getLocalTime(addDays(localDate, 1), '00:00');
-    const dueCards = cards.filter(({dueAt}) => dueAt >= startTime && dueAt < endTime);
+    const dueCards = cards.filter(
+      ({dueAt}) => dueAt >= startTime && dueAt < endTime,
+    );
     return {localDate, dueCount: dueCards.length};
   });

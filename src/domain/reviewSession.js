@@ -1,5 +1,5 @@
 // The state of one review session. Each transition keeps the state before it, for undo.
-import {MIN_PASSING_GRADE} from './scheduling';
+import {GRADES, MIN_PASSING_GRADE} from './scheduling';
 import {NEW_CARD_XP, REVIEW_XP} from './xp';
 
 // A failed card returns after this many other cards, or last if fewer remain.
@@ -35,6 +35,20 @@ export const applyGrade = (session, grade, log) => {
     {log},
   );
 };
+
+/** Answers a card of a practice mode. Its first answer gets a log, which is never stored. */
+export const applyPracticeAnswer = (session, isCorrect) => {
+  const [cardId] = session.queue;
+  const grade = isCorrect ? GRADES.good : GRADES.again;
+  const isRepeat = session.logs.some(log => log.cardId === cardId);
+  return applyGrade(session, grade, isRepeat ? null : {cardId, grade});
+};
+
+export const appendCards = (session, cardIds) => ({
+  ...session,
+  queue: [...session.queue, ...cardIds],
+  totalCount: session.totalCount + cardIds.length,
+});
 
 /** Removes the current card from the session. */
 export const skipCard = session => ({

@@ -20,7 +20,9 @@ test('a failed card returns after eight other cards', () => {
 });
 
 test('a suspended card leaves the total', () => {
-  expect(applyExclusion(createReviewSession(['a', 'b']), 'suspended')).toMatchObject({
+  expect(
+    applyExclusion(createReviewSession(['a', 'b']), 'suspended'),
+  ).toMatchObject({
     queue: ['b'],
     totalCount: 1,
   });

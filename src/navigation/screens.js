@@ -1,15 +1,19 @@
 import {DeckDetailScreen, DecksScreen} from '../features/decks';
 import {DictionaryScreen} from '../features/dictionary';
+import {ExamPaceScreen} from '../features/exam-pace';
 import {GameScreen, GamesScreen} from '../features/games';
 import {HomeScreen} from '../features/home';
 import {LegalScreen} from '../features/legal';
+import {LevelCheckScreen} from '../features/level-check';
 import {OnboardingScreen} from '../features/onboarding';
 import {PaywallScreen} from '../features/paywall';
 import {ProfileScreen} from '../features/profile';
 import {ReelsScreen} from '../features/reels';
-import {ReviewScreen} from '../features/review';
+import {ProgressScreen} from '../features/progress';
+import {PracticeScreen, ReviewScreen} from '../features/review';
 import {SignInCodeScreen, WelcomeScreen} from '../features/sign-in';
 import {PostFormScreen, SocialScreen} from '../features/social';
+import {TextReaderScreen} from '../features/text-reader';
 import {WordDetailScreen} from '../features/word-detail';
 import {WritingScreen} from '../features/writing';
 import {WordFormScreen} from '../features/word-form';
@@ -26,6 +30,7 @@ export const SIGNED_OUT_SCREENS = {
 
 export const ONBOARDING_SCREENS = {
   [ROUTES.onboarding]: OnboardingScreen,
+  [ROUTES.levelCheck]: LevelCheckScreen,
 };
 
 export const TAB_SCREENS = {
@@ -42,6 +47,11 @@ export const STACK_SCREENS = {
   [ROUTES.postForm]: PostFormScreen,
   [ROUTES.reels]: ReelsScreen,
   [ROUTES.review]: ReviewScreen,
+  [ROUTES.practice]: PracticeScreen,
+  [ROUTES.progress]: ProgressScreen,
+  [ROUTES.levelCheck]: LevelCheckScreen,
+  [ROUTES.examPace]: ExamPaceScreen,
+  [ROUTES.textReader]: TextReaderScreen,
   [ROUTES.wordDetail]: WordDetailScreen,
   [ROUTES.games]: GamesScreen,
   [ROUTES.game]: GameScreen,

@@ -5,6 +5,7 @@ const TAG_COLORS = {
   new: {background: 'yellow', color: 'onAccent'},
   learning: {background: 'cyan', color: 'onAccent'},
   review: {background: 'green', color: 'onAccent'},
+  known: {background: 'successSurface', color: 'success'},
   suspended: {background: 'outline', color: 'text'},
 };
 

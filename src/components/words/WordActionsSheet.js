@@ -8,9 +8,10 @@ import Dialog from '../Dialog';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
 import Sheet from '../Sheet';
+import KnownWordRow from './KnownWordRow';
 import strings from './strings';
 
-/** Suspends a study item, and edits or deletes an own word. `children` are further ListRows. */
+/** Suspends a study item or marks it as known, and edits or deletes an own word. `children` are further ListRows. */
 const WordActionsSheet = ({
   item,
   onDismiss,
@@ -20,6 +21,7 @@ const WordActionsSheet = ({
   const navigation = useNavigation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isSuspended = item.card.state === 'suspended';
+  const isKnown = item.card.state === 'known';
   const suspension = useLocalMutation(
     database =>
       updateCardPreference(database, item.id, {suspended: !isSuspended}),
@@ -56,13 +58,18 @@ const WordActionsSheet = ({
             onPress={openWordForm}
           />
         )}
-        <ListRow
-          icon={isSuspended ? 'play' : 'pause'}
-          color="yellow"
-          title={isSuspended ? strings.unsuspend : strings.suspend}
-          description={isSuspended ? undefined : strings.suspendHint}
-          onPress={() => suspension.mutate()}
-        />
+        {(isKnown || item.card.state === 'new') && (
+          <KnownWordRow item={item} onChanged={onDismiss} />
+        )}
+        {!isKnown && (
+          <ListRow
+            icon={isSuspended ? 'play' : 'pause'}
+            color="yellow"
+            title={isSuspended ? strings.unsuspend : strings.suspend}
+            description={isSuspended ? undefined : strings.suspendHint}
+            onPress={() => suspension.mutate()}
+          />
+        )}
         {children}
         {item.isOwnWord && (
           <ListRow

@@ -18,7 +18,9 @@ const splitHanRun = (run, ranksByForm) => {
     bestSplits[start] = {cost: Infinity};
     for (let end = start + 1; end <= maxEnd; end += 1) {
       form += characters[end - 1];
-      const rank = ranksByForm.get(form) ?? (end === start + 1 ? UNLISTED_CHARACTER_RANK : Infinity);
+      const rank =
+        ranksByForm.get(form) ??
+        (end === start + 1 ? UNLISTED_CHARACTER_RANK : Infinity);
       const cost = calculateCost(rank) + bestSplits[end].cost;
       if (cost < bestSplits[start].cost) {
         bestSplits[start] = {cost, form, end};
@@ -26,7 +28,11 @@ const splitHanRun = (run, ranksByForm) => {
     }
   }
   const forms = [];
-  for (let index = 0; index < characters.length; index = bestSplits[index].end) {
+  for (
+    let index = 0;
+    index < characters.length;
+    index = bestSplits[index].end
+  ) {
     forms.push(bestSplits[index].form);
   }
   return forms;
@@ -37,6 +43,8 @@ export const splitChineseText = (text, ranksByForm) =>
   text
     .split(HAN_RUN_PATTERN)
     .flatMap((run, index) =>
-      index % 2 === 1 ? splitHanRun(run, ranksByForm).map(form => ({text: form, form})) : {text: run},
+      index % 2 === 1
+        ? splitHanRun(run, ranksByForm).map(form => ({text: form, form}))
+        : {text: run},
     )
     .filter(token => token.text);

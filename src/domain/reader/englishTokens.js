@@ -1,5 +1,6 @@
 // An abbreviation such as "a.m.", or letters and digits with inner apostrophes.
-const WORD_PATTERN = /((?:[A-Za-z]\.){2,}|[\p{Script=Latin}\d]+(?:['’ʼ`]\p{Script=Latin}+)*)/u;
+const WORD_PATTERN =
+  /((?:[A-Za-z]\.){2,}|[\p{Script=Latin}\d]+(?:['’ʼ`]\p{Script=Latin}+)*)/u;
 const PHRASE_SEPARATOR_PATTERN = /^[ -]$/;
 const CONTRACTION_PATTERN = /(?:n't|'(?:s|d|m|ll|re|ve))+$/;
 const IRREGULAR_CONTRACTIONS = new Map([
@@ -14,7 +15,9 @@ const PHRASE_WORD_COUNTS = [4, 3, 2];
 // The search index ignores apostrophes, so "we'll" would otherwise find "well".
 const getWordForm = word => {
   const form = word.toLowerCase().replace(/[’ʼ`]/g, "'");
-  return IRREGULAR_CONTRACTIONS.get(form) ?? form.replace(CONTRACTION_PATTERN, '');
+  return (
+    IRREGULAR_CONTRACTIONS.get(form) ?? form.replace(CONTRACTION_PATTERN, '')
+  );
 };
 
 /** Lists the tokens that can start at `index`, longest first. Words are at odd indexes of `parts`. */
@@ -27,16 +30,25 @@ const listCandidates = (parts, index) => {
     .filter(partCount => index + partCount < parts.length)
     .map(partCount => parts.slice(index, index + partCount))
     .filter(phrase =>
-      phrase.every((text, offset) => offset % 2 === 0 || PHRASE_SEPARATOR_PATTERN.test(text)),
+      phrase.every(
+        (text, offset) =>
+          offset % 2 === 0 || PHRASE_SEPARATOR_PATTERN.test(text),
+      ),
     )
-    .map(phrase => ({text: phrase.join(''), form: phrase.join('').toLowerCase(), partCount: phrase.length}));
+    .map(phrase => ({
+      text: phrase.join(''),
+      form: phrase.join('').toLowerCase(),
+      partCount: phrase.length,
+    }));
   return [...phrases, {text: part, form: getWordForm(part), partCount: 1}];
 };
 
 /** Lists the distinct words and possible phrases of `text`, for a dictionary lookup. */
 export const listEnglishCandidateForms = text => {
   const parts = text.split(WORD_PATTERN);
-  const forms = parts.flatMap((_, index) => listCandidates(parts, index)).map(({form}) => form);
+  const forms = parts
+    .flatMap((_, index) => listCandidates(parts, index))
+    .map(({form}) => form);
   return [...new Set(forms)].filter(Boolean);
 };
 
@@ -59,4 +71,6 @@ const countWords = form => form.split(/[ .-]+/).filter(Boolean).length;
 
 /** The search index ignores separators, so it also returns "apart" for "a part", and "a.m." for "am". */
 export const hasSameWordCount = (form, {headword, variantForms}) =>
-  [headword, ...variantForms].some(spelling => countWords(spelling) === countWords(form));
+  [headword, ...variantForms].some(
+    spelling => countWords(spelling) === countWords(form),
+  );

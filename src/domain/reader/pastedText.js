@@ -7,7 +7,8 @@ export const MAX_TEXT_LENGTH = 20000;
 const MIN_BLOCK_LENGTH = 40;
 const MAX_BLOCK_LENGTH = 120;
 const SENTENCE_END_PATTERN = /[.!?。！？]/;
-const TRAILING_PUNCTUATION_PATTERN = /^[.,!?;:%…。，、！？；："'\p{Pe}\p{Pf}-]{0,4}/u;
+const TRAILING_PUNCTUATION_PATTERN =
+  /^[.,!?;:%…。，、！？；："'\p{Pe}\p{Pf}-]{0,4}/u;
 
 /** Keeps paragraphs. Text from a PDF can hold radicals (⼈) in place of characters (人). */
 export const normalizePastedText = text =>
@@ -22,7 +23,9 @@ export const normalizePastedText = text =>
 export const detectTextLanguage = text => {
   const hanCount = text.match(/\p{Script=Han}/gu)?.length ?? 0;
   // Words with diacritics are left out: they are the pinyin of a textbook.
-  const englishCount = (text.match(/\p{Script=Latin}+/gu) ?? []).filter(word => /^[a-z]+$/i.test(word)).length;
+  const englishCount = (text.match(/\p{Script=Latin}+/gu) ?? []).filter(word =>
+    /^[a-z]+$/i.test(word),
+  ).length;
   if (hanCount + englishCount === 0) {
     return null;
   }
@@ -37,14 +40,16 @@ export const groupIntoBlocks = tokens => {
     if (token.form) {
       const isFull =
         block.length >= MAX_BLOCK_LENGTH ||
-        (block.length >= MIN_BLOCK_LENGTH && SENTENCE_END_PATTERN.test(block.at(-1).suffix ?? ''));
+        (block.length >= MIN_BLOCK_LENGTH &&
+          SENTENCE_END_PATTERN.test(block.at(-1).suffix ?? ''));
       if (isFull) {
         blocks.push([]);
       }
       blocks.at(-1).push(token);
       continue;
     }
-    const [suffix] = block.length > 0 ? TRAILING_PUNCTUATION_PATTERN.exec(token.text) : [''];
+    const [suffix] =
+      block.length > 0 ? TRAILING_PUNCTUATION_PATTERN.exec(token.text) : [''];
     if (suffix) {
       block.push({...block.pop(), suffix});
     }

@@ -1,7 +1,12 @@
 import {getEntryLevel, getSelectedLevel, LEVELS} from '../levels';
 import {isHeadwordOf} from '../words';
 
-const STATUS_BY_CARD_STATE = {known: 'known', review: 'known', learning: 'learning', suspended: 'learning'};
+const STATUS_BY_CARD_STATE = {
+  known: 'known',
+  review: 'known',
+  learning: 'learning',
+  suspended: 'learning',
+};
 
 const getSpellingRank = (form, item) => {
   if (item.headword.toLowerCase() === form) {
@@ -13,7 +18,8 @@ const getSpellingRank = (form, item) => {
 
 /** Sorts the study items that `form` can stand for: by spelling, then level, with own words first. */
 export const sortByLikelihood = (form, items) => {
-  const getLowestLevel = item => (item.isOwnWord ? 0 : Math.min(LEVELS.length, ...Object.values(item.levels)));
+  const getLowestLevel = item =>
+    item.isOwnWord ? 0 : Math.min(LEVELS.length, ...Object.values(item.levels));
   return [...items].sort(
     (first, second) =>
       getSpellingRank(form, first) - getSpellingRank(form, second) ||
@@ -30,18 +36,28 @@ export const getWordStatus = (item, settings) => {
     return 'unlisted';
   }
   const level = getEntryLevel(item, settings) ?? Infinity;
-  return STATUS_BY_CARD_STATE[item.card.state] ?? (level < getSelectedLevel(item.lang, settings) ? 'known' : 'new');
+  return (
+    STATUS_BY_CARD_STATE[item.card.state] ??
+    (level < getSelectedLevel(item.lang, settings) ? 'known' : 'new')
+  );
 };
 
 /** `knownPercent` counts each occurrence of a word; `counts` counts distinct words by status. */
 export const summarizeTokens = tokens => {
   const words = tokens.filter(token => token.form);
   const listWords = status => words.filter(word => word.status === status);
-  const listDistinctIds = status => [...new Set(listWords(status).map(word => word.items[0]?.id ?? word.form))];
+  const listDistinctIds = status => [
+    ...new Set(listWords(status).map(word => word.items[0]?.id ?? word.form)),
+  ];
   return {
-    knownPercent: Math.floor((100 * listWords('known').length) / Math.max(1, words.length)),
+    knownPercent: Math.floor(
+      (100 * listWords('known').length) / Math.max(1, words.length),
+    ),
     counts: Object.fromEntries(
-      ['known', 'learning', 'new', 'unlisted'].map(status => [status, listDistinctIds(status).length]),
+      ['known', 'learning', 'new', 'unlisted'].map(status => [
+        status,
+        listDistinctIds(status).length,
+      ]),
     ),
     newCardIds: listDistinctIds('new'),
   };

@@ -7,6 +7,8 @@ import {GAP} from '../../theme';
 import {countStartedCards} from './deckSummaries';
 import strings from './strings';
 
+const OPTIONAL_STATES = ['known', 'suspended'];
+
 const DeckCounts = ({counts}) => (
   <Card style={styles.card}>
     <View style={styles.progress}>
@@ -19,7 +21,9 @@ const DeckCounts = ({counts}) => (
     </View>
     <View style={styles.states}>
       {Object.entries(wordStrings.cardStates)
-        .filter(([state]) => state !== 'suspended' || counts.suspended > 0)
+        .filter(
+          ([state]) => !OPTIONAL_STATES.includes(state) || counts[state] > 0,
+        )
         .map(([state, label]) => (
           <View
             key={state}

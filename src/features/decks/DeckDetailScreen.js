@@ -62,6 +62,12 @@ const DeckDetailScreen = ({navigation, route}) => {
   );
   const footer = hasWords && (
     <View style={styles.footer}>
+      <Button
+        variant="outlined"
+        label={sharedStrings.toolTitles.practice}
+        style={styles.footerButton}
+        onPress={() => navigation.navigate(ROUTES.practice, {deck})}
+      />
       {group && (
         <Button
           variant="outlined"
@@ -138,7 +144,7 @@ const DeckDetailScreen = ({navigation, route}) => {
 
 const styles = StyleSheet.create({
   headerActions: {flexDirection: 'row', marginRight: -12},
-  footer: {flexDirection: 'row', gap: 8, paddingTop: 4},
+  footer: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 4},
   footerButton: {flexGrow: 1, flexShrink: 1},
 });
 

@@ -7,6 +7,7 @@ import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import sharedStrings from '../../components/strings';
 import Text from '../../components/Text';
 import GroupDialog from '../../components/words/GroupDialog';
 import wordStrings from '../../components/words/strings';
@@ -74,6 +75,12 @@ const DecksScreen = ({navigation}) => {
                 color="green"
                 title={wordStrings.importList}
                 onPress={() => navigation.navigate(ROUTES.wordImport)}
+              />
+              <ListRow
+                icon="text-search"
+                color="yellow"
+                title={sharedStrings.toolTitles.textReader}
+                onPress={() => navigation.navigate(ROUTES.textReader)}
               />
             </DeckSection>
             {targets.map(lang => (

@@ -16,4 +16,5 @@ export const getDeckTitle = ({deck, group}) => {
     : formatLevel(deck.lang, deck.level);
 };
 
-export const countStartedCards = counts => counts.learning + counts.review;
+export const countStartedCards = counts =>
+  counts.learning + counts.review + counts.known;

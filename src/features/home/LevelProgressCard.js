@@ -1,44 +1,43 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import Card from '../../components/Card';
-import ProgressBar from '../../components/ProgressBar';
+import Icon from '../../components/Icon';
+import LevelProgressRow from '../../components/LevelProgressRow';
 import Text from '../../components/Text';
-import {formatLevel} from '../../domain/levels';
+import {ROUTES} from '../../navigation/routes';
 import {GAP} from '../../theme';
 import strings from './strings';
 
-const BAR_COLORS = {zh: 'brand', en: 'green'};
-
-const LevelProgressCard = ({levels}) => (
-  <Card style={styles.card}>
-    <Text role="heading" variant="heading">
-      {strings.progressTitle}
-    </Text>
-    {levels.map(({lang, level, startedCount, totalCount}) => (
-      <View key={lang} style={styles.row}>
-        <Text variant="label" color="text" style={styles.level}>
-          {formatLevel(lang, level)}
-        </Text>
-        <ProgressBar
-          progress={startedCount / totalCount}
-          color={BAR_COLORS[lang]}
-          height={10}
-          style={styles.progressBar}
-        />
-        <Text
-          variant="caption"
-          align="right"
-          style={styles.count}>{`${startedCount} / ${totalCount}`}</Text>
+const LevelProgressCard = ({levels}) => {
+  const navigation = useNavigation();
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate(ROUTES.progress)}>
+      <View style={styles.header}>
+        <Text variant="heading">{strings.progressTitle}</Text>
+        <Icon name="chevron-right" color="muted" />
       </View>
-    ))}
-  </Card>
-);
+      {levels.map(({lang, level, startedCount, totalCount}) => (
+        <LevelProgressRow
+          key={lang}
+          lang={lang}
+          level={level}
+          count={startedCount}
+          totalCount={totalCount}
+        />
+      ))}
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   card: {gap: GAP},
-  row: {alignItems: 'center', flexDirection: 'row', gap: 8},
-  level: {minWidth: 56},
-  progressBar: {flex: 1},
-  count: {minWidth: 72},
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
 });
 
 export default LevelProgressCard;

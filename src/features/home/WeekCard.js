@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import calendarStrings from '../../components/calendarStrings';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
@@ -35,7 +36,7 @@ const WeekCard = ({week}) => (
         aria-label={`${strings.weekdayNames[index]}: ${isStudied ? strings.studied : strings.notStudied}`}
         style={styles.day}>
         <Text variant={isToday ? 'captionBold' : 'caption'}>
-          {strings.weekdays[index]}
+          {calendarStrings.weekdays[index]}
         </Text>
         <DayMarker isStudied={isStudied} isToday={isToday} />
       </View>

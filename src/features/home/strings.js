@@ -6,11 +6,12 @@ export default {
   dueCards: 'давтах үг',
   newCards: 'шинэ үг',
   startReview: 'Давтаж эхлэх',
+  backlogTitle: 'Бага багаар нөхье',
+  pauseNewCards: 'Шинэ үгийг түр зогсоох',
   caughtUpTitle: 'Бүгдийг давтлаа!',
   caughtUpMessage: 'Өнөөдөр давтах үг үлдсэнгүй.',
   learnNewCards: 'Шинэ үг сурах',
   playGame: 'Тоглоом тоглох',
-  weekdays: ['Да', 'Мя', 'Лх', 'Пү', 'Ба', 'Бя', 'Ня'],
   weekdayNames: [
     'Даваа',
     'Мягмар',
@@ -26,6 +27,9 @@ export default {
   writing: 'Ханз бичих',
   reels: 'Рийл',
   progressTitle: 'Миний ахиц',
+  formatBacklog: dueCount =>
+    `${dueCount} үг хүлээж байна. Мартагдах дөхсөнөөс нь эхэлнэ.`,
+  formatStartRound: cardCount => `${cardCount} үг давтах`,
   formatStreak: dayCount => `Дараалсан өдөр: ${dayCount}`,
   formatTodayXp: xp => `Өнөөдрийн оноо: ${xp} XP`,
 };

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
@@ -8,12 +9,17 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import {useBackButton} from '../../hooks/useBackButton';
 import {useSignOut} from '../../hooks/useSignOut';
+import {ROUTES} from '../../navigation/routes';
 import StepField from './StepField';
 import strings from './strings';
 import {useOnboardingForm} from './useOnboardingForm';
 
-const OnboardingScreen = () => {
-  const {control, fieldNames, submission, submitForm} = useOnboardingForm();
+const LEVEL_FIELD_LANGUAGES = {zhLevel: 'zh', enLevel: 'en'};
+
+const OnboardingScreen = ({navigation, route}) => {
+  const {control, fieldNames, submission, submitForm} = useOnboardingForm(
+    route.params?.suggestedSettings,
+  );
   const signOut = useSignOut();
   const [stepIndex, setStepIndex] = useState(0);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
@@ -22,7 +28,10 @@ const OnboardingScreen = () => {
 
   const goBack = () =>
     stepIndex > 0 ? setStepIndex(stepIndex - 1) : setIsConfirmingExit(true);
-  useBackButton(stepIndex > 0, goBack);
+  useBackButton(useIsFocused() && stepIndex > 0, goBack);
+  const lang = LEVEL_FIELD_LANGUAGES[fieldName];
+  const openLevelCheck = () =>
+    navigation.navigate(ROUTES.levelCheck, {lang, returnRoute: route.name});
 
   return (
     <Screen
@@ -44,10 +53,19 @@ const OnboardingScreen = () => {
             onPress={submitForm}
           />
         ) : (
-          <Button
-            label={strings.next}
-            onPress={() => setStepIndex(stepIndex + 1)}
-          />
+          <>
+            <Button
+              label={strings.next}
+              onPress={() => setStepIndex(stepIndex + 1)}
+            />
+            {lang && (
+              <Button
+                variant="text"
+                label={strings.checkLevel}
+                onPress={openLevelCheck}
+              />
+            )}
+          </>
         )
       }>
       <MascotPrompt>

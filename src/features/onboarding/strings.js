@@ -7,6 +7,7 @@ export default {
     reminderTime: 'Хэдэн цагт сануулах вэ?',
     username: 'Таныг хэн гэж дуудах вэ?',
   },
+  checkLevel: 'Мэдэхгүй бол сорил өгөх',
   back: 'Буцах',
   next: 'Үргэлжлүүлэх',
   finish: 'Суралцаж эхлэх',

@@ -1,5 +1,5 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {updateSettings} from '../../db/settings';
 import {normalizeUsername, suggestUsername} from '../../domain/account';
@@ -22,15 +22,24 @@ const createDefaultValues = () => {
   };
 };
 
-/** `fieldNames` has one entry per step. */
-export const useOnboardingForm = () => {
+/** `fieldNames` has one entry per step. `suggestedSettings` is the result of a level check. */
+export const useOnboardingForm = suggestedSettings => {
   const {apiClient} = useServices();
   const {database, requestSync} = useAccount();
   const queryClient = useQueryClient();
   const setUser = useSessionStore(state => state.setUser);
   const [defaultValues] = useState(createDefaultValues);
-  const {control, handleSubmit} = useForm({defaultValues, mode: 'onChange'});
+  const {control, handleSubmit, setValue} = useForm({
+    defaultValues,
+    mode: 'onChange',
+  });
   const targets = useWatch({control, name: 'targets'});
+
+  useEffect(() => {
+    for (const [name, value] of Object.entries(suggestedSettings ?? {})) {
+      setValue(name, value);
+    }
+  }, [suggestedSettings, setValue]);
 
   const submission = useMutation({
     // The username marks onboarding as complete, so it is saved after the settings.

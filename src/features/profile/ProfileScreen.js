@@ -43,6 +43,17 @@ const ProfileScreen = ({navigation}) => {
         {targets.includes('zh') && <SettingRow name="hskSyllabus" />}
         {targets.includes('en') && <SettingRow name="enLevel" />}
         <SettingRow name="dailyGoal" />
+        <ListRow
+          icon="stairs-up"
+          title={sharedStrings.toolTitles.levelCheck}
+          onPress={() => navigation.navigate(ROUTES.levelCheck)}
+        />
+        <ListRow
+          icon="school"
+          color="yellow"
+          title={sharedStrings.toolTitles.examPace}
+          onPress={() => navigation.navigate(ROUTES.examPace)}
+        />
       </Section>
 
       <Section title={strings.reminderSection}>

@@ -1,17 +1,25 @@
-import {Pressable, StyleSheet, useWindowDimensions} from 'react-native';
+import {useEffect} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import Card from '../../components/Card';
 import FlipView from '../../components/FlipView';
-import Headword from '../../components/Headword';
-import Text from '../../components/Text';
+import {useServices} from '../../services/ServicesContext';
 import {createBrandCorners, PAGE_MARGIN, RADIUS} from '../../theme';
 import CardBack from './CardBack';
-import strings from './strings';
+import {CARD_PADDING} from './CardFront';
 
-const CARD_PADDING = 16;
-
-const Flashcard = ({item, toolbar, isRevealed, onReveal}) => {
+/** `renderFront(contentWidth)` renders the question. */
+const Flashcard = ({item, toolbar, isRevealed, renderFront}) => {
   const contentWidth =
     useWindowDimensions().width - 2 * (PAGE_MARGIN + CARD_PADDING);
+  const {audio} = useServices();
+
+  useEffect(
+    () => () => {
+      audio.stopPlayback();
+    },
+    [audio],
+  );
+
   return (
     <FlipView
       isFlipped={isRevealed}
@@ -19,16 +27,7 @@ const Flashcard = ({item, toolbar, isRevealed, onReveal}) => {
       front={
         <Card style={styles.face}>
           {toolbar}
-          <Pressable role="button" onPress={onReveal} style={styles.question}>
-            <Headword
-              testID="flashcard-headword"
-              item={item}
-              maxWidth={contentWidth}
-            />
-            <Text variant="caption" size={14} align="center">
-              {strings.recallHint}
-            </Text>
-          </Pressable>
+          {renderFront(contentWidth)}
         </Card>
       }
       back={
@@ -50,13 +49,6 @@ const styles = StyleSheet.create({
     flex: 1,
     overflow: 'hidden',
     padding: 0,
-  },
-  question: {
-    flex: 1,
-    gap: 16,
-    justifyContent: 'center',
-    padding: CARD_PADDING,
-    paddingBottom: 56,
   },
 });
 

@@ -13,8 +13,15 @@ import ReviewSummary from './ReviewSummary';
 import {useReviewSession} from './useReviewSession';
 
 const ReviewScreen = ({navigation, route}) => {
-  const {step, error, retryStart, submitGrade, suspendCard, undoLastStep} =
-    useReviewSession(route.params?.deck);
+  const {
+    step,
+    error,
+    retryStart,
+    submitGrade,
+    excludeCard,
+    undoLastStep,
+    reloadItem,
+  } = useReviewSession(route.params);
   const [hasQuit, setHasQuit] = useState(false);
   const hasGrades = step?.session.logs.length > 0;
   const isFinished = hasGrades && (hasQuit || !step.item);
@@ -42,6 +49,9 @@ const ReviewScreen = ({navigation, route}) => {
       <ReviewSummary
         session={step.session}
         onUndo={undoLastStep}
+        onNextRound={() =>
+          navigation.replace(route.name, {...route.params, isNextRound: true})
+        }
         onFinish={navigation.goBack}
       />
     );
@@ -62,12 +72,15 @@ const ReviewScreen = ({navigation, route}) => {
           key={stepIndex}
           step={step}
           onGrade={submitGrade}
-          onSuspend={suspendCard}
+          onExclude={excludeCard}
+          onItemChanged={reloadItem}
           onUndo={undoLastStep}
         />
       ) : (
         <EmptyReview
-          onGoalRaised={() => navigation.replace(route.name, route.params)}
+          onGoalRaised={() =>
+            navigation.replace(route.name, {deck: step.session.deck})
+          }
         />
       )}
     </Screen>

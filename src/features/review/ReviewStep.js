@@ -1,8 +1,11 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
-import {useServices} from '../../services/ServicesContext';
+import Headword from '../../components/Headword';
+import EntryReportDialog from '../../components/words/EntryReportDialog';
+import wordStrings from '../../components/words/strings';
 import CardActionsSheet from './CardActionsSheet';
+import CardFront from './CardFront';
 import CardToolbar from './CardToolbar';
 import Flashcard from './Flashcard';
 import GradeButtons, {GRADE_BUTTON_HEIGHT} from './GradeButtons';
@@ -12,19 +15,34 @@ import strings from './strings';
 const ReviewStep = ({
   step: {session, item, isPractice},
   onGrade,
-  onSuspend,
+  onExclude,
   onUndo,
+  onItemChanged,
 }) => {
-  const {audio} = useServices();
   const [isRevealed, setIsRevealed] = useState(false);
-  const [areActionsOpen, setAreActionsOpen] = useState(false);
+  const [overlay, setOverlay] = useState(null);
   const revealAnswer = () => setIsRevealed(true);
+  const closeOverlay = () => setOverlay(null);
 
-  useEffect(
-    () => () => {
-      audio.stopPlayback();
-    },
-    [audio],
+  const renderFront = contentWidth => (
+    <>
+      <CardFront hint={strings.recallHint} onReveal={revealAnswer}>
+        <Headword
+          testID="flashcard-headword"
+          item={item}
+          maxWidth={contentWidth}
+        />
+      </CardFront>
+      {item.card.state === 'new' && (
+        <Button
+          variant="text"
+          icon="check-all"
+          label={wordStrings.markKnown}
+          onPress={() => onExclude('known')}
+          style={styles.knownButton}
+        />
+      )}
+    </>
   );
 
   return (
@@ -32,14 +50,14 @@ const ReviewStep = ({
       <Flashcard
         item={item}
         isRevealed={isRevealed}
-        onReveal={revealAnswer}
+        renderFront={renderFront}
         toolbar={
           <CardToolbar
             item={item}
             isPractice={isPractice}
             canUndo={session.undoStep !== null}
             onUndo={onUndo}
-            onOpenActions={() => setAreActionsOpen(true)}
+            onOpenActions={() => setOverlay('actions')}
           />
         }
       />
@@ -56,10 +74,19 @@ const ReviewStep = ({
           style={styles.revealButton}
         />
       )}
-      {areActionsOpen && (
+      {overlay === 'actions' && (
         <CardActionsSheet
-          onSuspend={onSuspend}
-          onDismiss={() => setAreActionsOpen(false)}
+          item={item}
+          onExclude={onExclude}
+          onReport={() => setOverlay('report')}
+          onDismiss={closeOverlay}
+        />
+      )}
+      {overlay === 'report' && (
+        <EntryReportDialog
+          item={item}
+          onSaved={onItemChanged}
+          onDismiss={closeOverlay}
         />
       )}
     </>
@@ -67,6 +94,7 @@ const ReviewStep = ({
 };
 
 const styles = StyleSheet.create({
+  knownButton: {alignSelf: 'center', marginBottom: 12},
   revealButton: {minHeight: GRADE_BUTTON_HEIGHT},
 });
 

@@ -1,75 +1,46 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import Celebration from '../../components/Celebration';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
-import StatTiles from '../../components/StatTiles';
 import StreakCard from '../../components/StreakCard';
-import {summarizeLogs} from '../../domain/reviewSession';
-import MissedWordsSheet from './MissedWordsSheet';
+import RoundActions from './RoundActions';
+import SessionResults from './SessionResults';
 import strings from './strings';
 
-const ReviewSummary = ({session, onUndo, onFinish}) => {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {cardCount, accuracyPercent, xp, missedCardIds} = summarizeLogs(
-    session.logs,
-  );
+const ReviewSummary = ({session, onUndo, onNextRound, onFinish}) => {
   const isComplete = session.queue.length === 0;
   return (
     <Screen
       contentStyle={styles.content}
       footer={
-        <>
+        session.isRound && isComplete ? (
+          <RoundActions
+            deck={session.deck}
+            onNextRound={onNextRound}
+            onFinish={onFinish}
+          />
+        ) : (
           <Button label={strings.finish} onPress={onFinish} />
-          {missedCardIds.length > 0 && (
-            <Button
-              variant="text"
-              label={strings.formatShowMissedWords(missedCardIds.length)}
-              onPress={() => setIsSheetOpen(true)}
-            />
-          )}
-        </>
+        )
       }>
       <Celebration
         title={strings.summaryTitle}
-        subtitle={isComplete ? strings.summaryComplete : strings.summaryPartial}
+        subtitle={
+          isComplete && !session.isRound
+            ? strings.summaryComplete
+            : strings.summaryPartial
+        }
       />
-      <StatTiles
-        stats={[
-          {
-            icon: 'cards',
-            color: 'cyan',
-            value: cardCount,
-            label: strings.cards,
-          },
-          {
-            icon: 'bullseye',
-            color: 'green',
-            value: `${accuracyPercent}%`,
-            label: strings.accuracy,
-          },
-          {
-            icon: 'lightning-bolt',
-            color: 'yellow',
-            value: `+${xp}`,
-            label: strings.xp,
-          },
-        ]}
-      />
-      <StreakCard />
+      <SessionResults hasXp logs={session.logs}>
+        <StreakCard />
+      </SessionResults>
       {isComplete && (
         <IconButton
           icon="undo-variant"
           label={strings.undo}
           onPress={onUndo}
           style={styles.undoButton}
-        />
-      )}
-      {isSheetOpen && (
-        <MissedWordsSheet
-          cardIds={missedCardIds}
-          onDismiss={() => setIsSheetOpen(false)}
         />
       )}
     </Screen>

@@ -4,8 +4,8 @@ import {countCalendarDays} from '../../domain/dates';
 import strings from './strings';
 
 const describeSchedule = ({state, dueAt}, now) => {
-  if (state === 'suspended') {
-    return strings.suspended;
+  if (state === 'suspended' || state === 'known') {
+    return strings[state];
   }
   return state === 'new'
     ? strings.notStarted

@@ -9,6 +9,7 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import StateMessage from '../../components/StateMessage';
 import sharedStrings from '../../components/strings';
+import EntryReportDialog from '../../components/words/EntryReportDialog';
 import wordStrings from '../../components/words/strings';
 import WordActionsSheet from '../../components/words/WordActionsSheet';
 import {getWordDetail} from '../../db/wordLookup';
@@ -115,6 +116,9 @@ const WordDetailScreen = ({navigation, route}) => {
       {item && overlay === 'ownMeaning' && (
         <OwnMeaningDialog item={item} onDismiss={closeOverlay} />
       )}
+      {item && overlay === 'report' && (
+        <EntryReportDialog item={item} onDismiss={closeOverlay} />
+      )}
       {item && overlay === 'actions' && (
         <WordActionsSheet
           item={item}
@@ -133,6 +137,14 @@ const WordDetailScreen = ({navigation, route}) => {
             title={strings.createPost}
             onPress={openPostForm}
           />
+          {!item.isOwnWord && (
+            <ListRow
+              icon="flag"
+              color="coral"
+              title={wordStrings.report.open}
+              onPress={() => setOverlay('report')}
+            />
+          )}
         </WordActionsSheet>
       )}
     </Screen>

@@ -17,6 +17,7 @@ export default {
   editOwnMeaning: 'Өөрийнхөөрөө тайлбарлах',
   ownMeaningHint: 'Карт дээр энэ утга гарна. Хоосон орхивол толийн утга гарна.',
   notStarted: 'Хараахан сураагүй',
+  known: 'Мэддэг үг тул давталтад орохгүй',
   suspended: 'Давталтад орохгүй',
   groups: 'Миний бүлгүүдэд',
   formatCharacterTitle: character => `${character} ханз орсон үгс`,

@@ -1,0 +1,17 @@
+export default {
+  introTitle: 'Аль түвшнээс эхлэхээ мэдье',
+  start: 'Эхлэх',
+  question: 'Энэ үг ямар утгатай вэ?',
+  skip: 'Мэдэхгүй',
+  quitTitle: 'Сорилыг орхих уу?',
+  quitMessage: 'Өгсөн хариултууд тань хадгалагдахгүй.',
+  quit: 'Орхих',
+  resume: 'Үргэлжлүүлэх',
+  resultSubtitle: 'Үгийн сангаар тань тооцсон санал',
+  correctByLevel: 'Зөв хариулт, түвшнээр',
+  decline: 'Түвшнээ өөрчлөхгүй',
+  formatAccept: level => `${level} түвшнээс эхлэх`,
+  formatIntro: questionCount =>
+    `${questionCount} үгийн утгыг сонгоно. Хоёр минут орчим болно. Мэдэхгүй үгээ таах хэрэггүй.`,
+  formatResultTitle: level => `Танд ${level} тохирно`,
+};

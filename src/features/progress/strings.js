@@ -1,0 +1,29 @@
+export default {
+  title: 'Миний ахиц',
+  streak: 'өдөр дараалан',
+  learnedWords: 'тогтоосон үг',
+  learningWords: 'сурч буй үг',
+  examHint: 'Өдрөө оруулаад амжих эсэхээ хараарай',
+  calendarTitle: 'Хичээллэсэн өдрүүд',
+  notStudied: 'хичээллээгүй',
+  levelsTitle: 'Сурсан үгс',
+  learned: 'Тогтоосон, мэддэг',
+  learning: 'Сурч буй',
+  retentionTitle: 'Тогтоолт',
+  noRetention:
+    'Сурсан үгээ дараагийн өдөр нь давтахад хэдийг нь санасан тань энд гарна.',
+  forecastTitle: 'Ирэх 14 хоногийн давталт',
+  noForecast: 'Шинэ үг сурмагц давтах өдрүүд нь энд гарна.',
+  hardestTitle: 'Хамгийн хэцүү үгс',
+  noHardestWords: 'Давталтын үеэр мартсан үгс тань энд цугларна.',
+  practiceHardest: 'Хэцүү үгсээ бататгах',
+  formatExamTitle: level => `${level} шалгалт`,
+  formatForecastSummary: (todayCount, totalCount) =>
+    `Өнөөдөр ${todayCount}, нийт ${totalCount} үг`,
+  formatLapses: count => `${count} удаа мартсан`,
+  formatMonthSummary: (dayCount, xp) =>
+    `${dayCount} өдөр хичээллэж, ${xp} XP цуглуулсан`,
+  formatRetention: ({reviewCount, recalledCount}) =>
+    `Сүүлийн 30 хоногт ${reviewCount} карт давтсанаас ${recalledCount} картыг нь санажээ.`,
+  formatWordCount: count => `${count} үг`,
+};
