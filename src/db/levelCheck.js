@@ -5,7 +5,7 @@ import {getSettings} from './settings';
 
 const CANDIDATE_COUNT = 30;
 
-/** Returns the `{level, entry, options}` that follows `answers`, each of which has an `entryId`. */
+/** Returns the `{index, level, entry, options}` that follows `answers`, each of which has an `entryId`. */
 export const getNextQuestion = async (database, {lang, answers}) => {
   const level = selectQuestionLevel(answers);
   const rows = await database.getAllAsync(
@@ -20,5 +20,9 @@ export const getNextQuestion = async (database, {lang, answers}) => {
       JSON.stringify(answers.map(answer => answer.entryId)),
     ],
   );
-  return {level, ...createQuestion(rows.map(parseEntry), Math.random)};
+  return {
+    index: answers.length,
+    level,
+    ...createQuestion(rows.map(parseEntry), Math.random),
+  };
 };

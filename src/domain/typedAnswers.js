@@ -38,6 +38,7 @@ const checkPinyin = ({headword, reading}, text) => {
   const getPronunciation = syllables =>
     listClipNames({headword, syllables}).join();
   if (
+    typedSyllables.join('') === expectedSyllables.join('') ||
     getPronunciation(typedSyllables) === getPronunciation(expectedSyllables)
   ) {
     return 'correct';

@@ -7,10 +7,10 @@ import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import sharedStrings from '../../components/strings';
 import Text from '../../components/Text';
 import GroupDialog from '../../components/words/GroupDialog';
 import wordStrings from '../../components/words/strings';
+import TextReaderRow from '../../components/words/TextReaderRow';
 import {createGroup} from '../../db/groups';
 import {useLocalMutation} from '../../hooks/useLocalMutation';
 import {useSettings} from '../../hooks/useSettings';
@@ -76,12 +76,7 @@ const DecksScreen = ({navigation}) => {
                 title={wordStrings.importList}
                 onPress={() => navigation.navigate(ROUTES.wordImport)}
               />
-              <ListRow
-                icon="text-search"
-                color="yellow"
-                title={sharedStrings.toolTitles.textReader}
-                onPress={() => navigation.navigate(ROUTES.textReader)}
-              />
+              <TextReaderRow />
             </DeckSection>
             {targets.map(lang => (
               <DeckSection

@@ -37,7 +37,7 @@ const QuestionStep = ({lang, answers, onAnswer, onQuit}) => {
     <Screen
       header={
         <ProgressHeader
-          count={answers.length}
+          count={questionQuery.data?.index ?? 0}
           totalCount={QUESTION_COUNT}
           onClose={requestQuit}
         />

@@ -29,5 +29,7 @@ export default {
   finish: 'Дуусгах',
   missedWordsTitle: 'Алдсан үгс',
   formatInterval,
+  formatNextRound: count => `Дараагийн ${count} үг`,
+  formatRemainingCards: count => `Давтах ${count} үг үлдлээ`,
   formatShowMissedWords: count => `Алдсан ${count} үгээ харах`,
 };

@@ -1,0 +1,149 @@
+import {createGroup} from '../../src/db/groups';
+import {GRADES} from '../../src/domain/scheduling';
+import {findEntryId} from '../../test/database';
+import {
+  expect,
+  getButton,
+  getLabel,
+  getText,
+  gradeCards,
+  openApp,
+  openTab,
+  pressButton,
+  test,
+} from '../support/app';
+import {createLearner} from '../support/devices';
+import {captureScreen} from '../support/screenshots';
+import {answerLevelCheck, seedGrades, selectRadio} from '../support/studyTools';
+
+const SETTINGS = {targets: ['zh', 'en'], zhLevel: 4, enLevel: 'B2'};
+const TEXTS = {
+  zh: '随着经济的发展，越来越多的年轻人选择去乌兰巴托工作。他们说：“虽然压力很大，但是机会也不少！”\n2026年，我积累了丰富的经验。',
+  en: 'Researchers in Ulaanbaatar don’t agree on whether "rapid" urban growth is sustainable.\nNevertheless, 45% of well-known experts acknowledge its profound consequences (and costs).',
+};
+
+const scrollToText = (page, text) =>
+  getText(page, text).evaluate(element => element.scrollIntoView());
+
+test('progress, exam pace and backlog', async ({page}) => {
+  const learner = await createLearner({settings: SETTINGS});
+  await seedGrades(learner, 120, {daysAgo: 9});
+  await seedGrades(learner, 3, {daysAgo: 8, grade: GRADES.again});
+  for (const [cardCount, daysAgo] of [
+    [12, 5],
+    [30, 3],
+    [36, 2],
+    [60, 1],
+  ]) {
+    await seedGrades(learner, cardCount, {daysAgo});
+  }
+  await openApp(page, learner);
+  await expect(getButton(page, '20 үг давтах')).toBeVisible();
+  await captureScreen(page, 'tools/backlog');
+  await pressButton(page, 'Шинэ үгийг түр зогсоох');
+  await captureScreen(page, 'tools/backlog-paused');
+  await pressButton(page, 'Сэргээх');
+  await pressButton(page, '20 үг давтах');
+  await gradeCards(page, 20);
+  await captureScreen(page, 'tools/backlog-summary');
+  await pressButton(page, 'Дуусгах');
+
+  await pressButton(page, /^Миний ахиц/);
+  await captureScreen(page, 'tools/progress');
+  await scrollToText(page, 'Сурсан үгс');
+  await captureScreen(page, 'tools/progress-levels');
+  await scrollToText(page, 'Ирэх 14 хоногийн давталт');
+  await captureScreen(page, 'tools/progress-hardest');
+  await pressButton(page, /^Шалгалтын бэлтгэл/);
+  await pressButton(page, 'Дараагийн сар');
+  await pressButton(page, 'Дараагийн сар');
+  await selectRadio(page, /сарын 20$/);
+  await captureScreen(page, 'tools/exam-form');
+  await pressButton(page, /^Тооцоолох/);
+  await captureScreen(page, 'tools/exam-late');
+  await pressButton(page, /үг болгох$/);
+  await captureScreen(page, 'tools/exam-on-time');
+  await pressButton(page, 'Шалгалтаа өөрчлөх');
+  await selectRadio(page, 'HSK 6');
+  await pressButton(page, /^Тооцоолох/);
+  await captureScreen(page, 'tools/exam-unreachable');
+});
+
+test('empty progress, level check, known word and report', async ({page}) => {
+  const learner = await createLearner({settings: SETTINGS});
+  await openApp(page, learner);
+  await pressButton(page, /^Миний ахиц/);
+  await scrollToText(page, 'Тогтоолт');
+  await captureScreen(page, 'tools/progress-empty');
+  await pressButton(page, 'Буцах');
+  await pressButton(page, 'Давтаж эхлэх');
+  await pressButton(page, 'Энэ үгийг мэднэ');
+  await captureScreen(page, 'tools/known-card');
+  await pressButton(page, 'Картын үйлдлүүд');
+  await pressButton(page, 'Алдаа мэдээлэх');
+  await captureScreen(page, 'tools/report');
+  await pressButton(page, 'Болих');
+  await pressButton(page, 'Хаах');
+  await openTab(page, 'Багц');
+  await pressButton(page, /^HSK 4,/);
+  await captureScreen(page, 'tools/known-deck');
+  await pressButton(page, 'Буцах');
+
+  await openTab(page, 'Би');
+  await pressButton(page, 'Түвшин тогтоох');
+  await captureScreen(page, 'tools/check-intro');
+  await pressButton(page, 'Эхлэх');
+  await captureScreen(page, 'tools/check-question');
+  await answerLevelCheck(page, learner.database, 3);
+  await captureScreen(page, 'tools/check-result');
+  await pressButton(page, 'HSK 3 түвшнээс эхлэх');
+  await expect(getButton(page, /^Хятад хэлний түвшин.*HSK 3/)).toBeVisible();
+});
+
+test('practice modes and the text reader', async ({page}) => {
+  const learner = await createLearner({settings: SETTINGS});
+  const cardId = await findEntryId(learner.database, '经济');
+  await createGroup(learner.database, {
+    name: 'Мэдээ',
+    lang: 'zh',
+    cardIds: [cardId],
+  });
+  await learner.gradeCard(cardId);
+  await learner.syncDatabase();
+  await openApp(page, learner);
+  await openTab(page, 'Багц');
+  await pressButton(page, /^Мэдээ/);
+  await captureScreen(page, 'tools/practice-deck');
+  await pressButton(page, 'Дасгал');
+  await captureScreen(page, 'tools/practice-modes');
+  await pressButton(page, /^Утгаас үг/);
+  await captureScreen(page, 'tools/practice-meaning');
+  await pressButton(page, 'Хариуг харах');
+  await captureScreen(page, 'tools/practice-answer');
+  await pressButton(page, 'Хаах');
+  await pressButton(page, /^Сонсох/);
+  await captureScreen(page, 'tools/practice-listening');
+  await pressButton(page, 'Хаах');
+  await pressButton(page, /^Бичих/);
+  await captureScreen(page, 'tools/practice-typing');
+  await getLabel(page, 'Пиньинь').fill('jingji');
+  await pressButton(page, 'Шалгах');
+  await captureScreen(page, 'tools/practice-verdict');
+  await pressButton(page, 'Дараах');
+  await captureScreen(page, 'tools/practice-summary');
+  await pressButton(page, 'Дуусгах');
+  await pressButton(page, 'Буцах');
+
+  await pressButton(page, 'Эхээс үг түүх');
+  await pressButton(page, 'Үгсэд задлах');
+  await captureScreen(page, 'tools/reader-form');
+  for (const [lang, text] of Object.entries(TEXTS)) {
+    await getLabel(page, 'Эх').fill(text);
+    await pressButton(page, 'Үгсэд задлах');
+    await captureScreen(page, `tools/reader-${lang}`);
+    await pressButton(page, lang === 'zh' ? /^积累/ : /^Ulaanbaatar/);
+    await captureScreen(page, `tools/reader-${lang}-word`);
+    await pressButton(page, 'Хаах');
+    await pressButton(page, 'Эхийг засах');
+  }
+});
