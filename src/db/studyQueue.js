@@ -14,7 +14,7 @@ const LIVE_LINKS = `
 
 // Each of these builds a SQL condition on the card id in the column `cardId`.
 export const matchActive = cardId =>
-  `NOT EXISTS (SELECT 1 FROM cardPreferences WHERE id = ${cardId} AND suspended)`;
+  `NOT EXISTS (SELECT 1 FROM cardPreferences WHERE id = ${cardId} AND (suspended OR known))`;
 const matchUnstarted = cardId =>
   `NOT EXISTS (SELECT 1 FROM cards WHERE id = ${cardId} AND state != 'new')`;
 const matchOwnWord = cardId =>

@@ -32,8 +32,8 @@ test.each([
   ['𠮷😀好', '?|好'],
   ['She went home and STUDIES colour.', 'she|go|home|and|study|color'],
   ['We’ll see, it’s late, I won’t', 'we|see|it|late|I|will'],
-  ['It is a part of ice cream', 'it|be|a|part|of|ice cream'],
-  ['I am up at 6 a.m.', 'I|be|up|at|a.m.'],
+  ['It is a part of ice cream', 'it|is|a|part|of|ice cream'],
+  ['I am up at 6 a.m.', 'I|am|up|at|a.m.'],
   ['constructor __proto__ 3rd', '?|?'],
 ])('"%s" has the words %s', async (text, expectedHeadwords) => {
   expect((await listHeadwords(text)).join('|')).toBe(expectedHeadwords);
