@@ -19,6 +19,7 @@ import {
   createUniqueName,
   fetchServerData,
 } from './support/devices';
+import {openLink, signInAsEditor} from './support/reels';
 import {answerLevelCheck, seedGrades, selectRadio} from './support/studyTools';
 
 const pullSettings = async device => {
@@ -177,7 +178,7 @@ test('the new words of a pasted text go into a group', async ({page}) => {
     .toHaveLength(2);
 });
 
-test('a report made offline changes the card at once and reaches the server later', async ({
+test('a report made offline changes the card at once and reaches the editor later', async ({
   page,
   context,
 }) => {
@@ -203,4 +204,7 @@ test('a report made offline changes the card at once and reaches the server late
       ],
       cardPreferences: [{meaningMn}],
     });
+  await signInAsEditor(page);
+  await openLink(page, 'Толийн алдаа');
+  await expect(getText(page, meaningMn)).toBeVisible();
 });
