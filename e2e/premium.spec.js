@@ -3,7 +3,14 @@ import {
   validatePurchase,
 } from '../src/services/api/subscriptions';
 import {API_URL} from './support/addresses';
-import {expect, getButton, getText, pressButton, test} from './support/app';
+import {
+  expect,
+  getButton,
+  getText,
+  openApp,
+  pressButton,
+  test,
+} from './support/app';
 import {
   changePurchaseState,
   createLearnerAtGameLimit,
@@ -13,6 +20,7 @@ import {
   VALIDATION_URL,
 } from './support/billing';
 import {openGame, openHub} from './support/games';
+import {getLikeButton, viewFreeReels} from './support/reels';
 
 const buyWithoutValidation = async page => {
   await page.route(VALIDATION_URL, route => route.abort());
@@ -23,10 +31,25 @@ const buyWithoutValidation = async page => {
 test('a purchase unlocks a fourth game, a sixth reel and Explain', async ({
   page,
 }) => {
-  const learner = await createLearnerAtGameLimit();
-  await openPaywall(page, learner);
-  await pressButton(page, 'Худалдан авах');
+  await openApp(
+    page,
+    await createLearnerAtGameLimit({settings: {targets: ['en']}}),
+  );
+  await pressButton(page, 'Рийл');
+  await viewFreeReels(page);
+  const refusedView = page.waitForResponse(
+    response => response.url().endsWith('/view') && !response.ok(),
+  );
+  await pressButton(page, 'Дараагийн рийл');
+  await expect(getText(page, 'AI тайлбар')).toBeVisible();
 
+  const sixthView = page.waitForResponse((await refusedView).url());
+  await pressButton(page, 'Худалдан авах');
+  expect((await sixthView).status()).toBe(200);
+  await expect(getLikeButton(page)).toBeVisible();
+  await pressButton(page, 'Буцах');
+
+  await pressButton(page, /Тоглоом$/);
   await openGame(page, 'Хос тааруулах');
   await pressButton(page, 'Хаах');
   await pressButton(page, 'Буцах');

@@ -49,6 +49,8 @@ test('loading and offline', async ({page}) => {
   await captureState(page, 'loading', 'Тоть Премиум');
   await (await heldRoute).abort();
   await captureState(page, 'offline', 'Сүлжээ байхгүй');
+  await page.getByRole('link', {name: 'Нууцлал'}).click();
+  await expect(page.getByRole('heading', {name: 'Нууцлал'})).toBeVisible();
 });
 
 for (const [state, expectedText] of [

@@ -8,8 +8,8 @@ import {openHub, saveResults} from './games';
 
 export const VALIDATION_URL = `${API_URL}/subscription/purchases`;
 
-export const createLearnerAtGameLimit = async () => {
-  const learner = await createLearner();
+export const createLearnerAtGameLimit = async options => {
+  const learner = await createLearner(options);
   await saveResults(learner, Array(3).fill({game: 'match'}));
   return learner;
 };

@@ -20,6 +20,9 @@ export const getLocalDate = time => dayjs(time).format(DATE_FORMAT);
 export const getLocalTime = (localDate, clockTime) =>
   dayjs(`${localDate}T${clockTime}`).valueOf();
 
+/** Formats epoch milliseconds or an ISO 8601 time as the local date that users see. */
+export const formatDisplayDate = time => dayjs(time).format('YYYY.MM.DD');
+
 export const getLocalHour = time => dayjs(time).hour();
 
 export const getStartOfDay = time => dayjs(time).startOf('day').valueOf();

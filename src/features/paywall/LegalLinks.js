@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import strings from '../../components/strings';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import {ROUTES} from '../../navigation/routes';
 import {MIN_TARGET_SIZE, RADIUS} from '../../theme';
-import strings from './strings';
 
 const LegalLinks = () => {
   const navigation = useNavigation();
@@ -17,7 +17,7 @@ const LegalLinks = () => {
           onPress={() => navigation.navigate(ROUTES.legal, {document})}
           style={styles.link}>
           <Text variant="captionBold" size={12} color="primary" align="center">
-            {strings[document]}
+            {strings.legalTitles[document]}
           </Text>
         </Touchable>
       ))}

@@ -3,9 +3,9 @@ import Banner from '../../components/Banner';
 import Hero from '../../components/Hero';
 import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
+import {formatDisplayDate} from '../../domain/dates';
 import {useServices} from '../../services/ServicesContext';
 import Benefits from './Benefits';
-import {formatDate} from './formatDate';
 import {openStorePage} from './openStorePage';
 import strings from './strings';
 
@@ -17,7 +17,9 @@ const Offer = ({reason = 'default', subscription}) => {
       {subscription?.status === 'expired' && (
         <Banner
           icon="calendar-remove"
-          message={strings.formatExpired(formatDate(subscription.expiresAt))}>
+          message={strings.formatExpired(
+            formatDisplayDate(subscription.expiresAt),
+          )}>
           <IconButton
             icon="open-in-new"
             label={strings.manage}

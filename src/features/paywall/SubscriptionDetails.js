@@ -6,10 +6,10 @@ import ListRow from '../../components/ListRow';
 import Skeleton from '../../components/Skeleton';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
+import {formatDisplayDate} from '../../domain/dates';
 import {getBillingPeriod} from '../../domain/plans';
 import {useSessionStore} from '../../store/sessionStore';
 import Benefits from './Benefits';
-import {formatDate} from './formatDate';
 import strings from './strings';
 
 const STATUS_COLORS = {
@@ -32,7 +32,7 @@ const StatusCard = ({subscription: {status, productId, expiresAt}}) => (
       <Text>{strings.periods[getBillingPeriod(productId)]}</Text>
     </ListRow>
     <ListRow title={strings.expiryLabels[status]}>
-      <Text>{formatDate(expiresAt)}</Text>
+      <Text>{formatDisplayDate(expiresAt)}</Text>
     </ListRow>
   </ListCard>
 );
@@ -44,7 +44,7 @@ const SubscriptionDetails = ({query}) => {
     <>
       <Hero title={strings.activeTitle} pose="success">
         <Text color="onAccent">
-          {strings.formatValidUntil(formatDate(premiumUntil))}
+          {strings.formatValidUntil(formatDisplayDate(premiumUntil))}
         </Text>
       </Hero>
       <ErrorBanner error={query.error} onRetry={query.refetch} />

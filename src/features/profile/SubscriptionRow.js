@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import ListRow from '../../components/ListRow';
-import {getLocalDate} from '../../domain/dates';
+import {formatDisplayDate} from '../../domain/dates';
 import {useIsPremium} from '../../hooks/useIsPremium';
 import {ROUTES} from '../../navigation/routes';
 import {useSessionStore} from '../../store/sessionStore';
@@ -17,7 +17,7 @@ const SubscriptionRow = () => {
       title={strings.premium}
       description={
         isPremium
-          ? strings.formatPremiumUntil(getLocalDate(Date.parse(premiumUntil)))
+          ? strings.formatPremiumUntil(formatDisplayDate(premiumUntil))
           : strings.premiumOffer
       }
       onPress={() => navigation.navigate(ROUTES.paywall)}

@@ -67,8 +67,7 @@ export default {
   deleteAction: 'Бүрмөсөн устгах',
 
   formatDailyGoal: goal => `Өдөрт ${goal} шинэ үг`,
-  formatPremiumUntil: localDate =>
-    `${localDate.replaceAll('-', '.')} хүртэл идэвхтэй`,
+  formatPremiumUntil: date => `${date} хүртэл идэвхтэй`,
   formatProviderAccount: name => `${name} бүртгэл`,
   formatUnsyncedWarning: count =>
     `${count} өөрчлөлт хараахан илгээгдээгүй байна. Энэ утсаар дахин нэвтрэхэд илгээгдэнэ. Аппыг устгавал алга болно.`,
