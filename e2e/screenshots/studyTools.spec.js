@@ -146,4 +146,11 @@ test('practice modes and the text reader', async ({page}) => {
     await pressButton(page, 'Хаах');
     await pressButton(page, 'Эхийг засах');
   }
+  await getLabel(page, 'Эх').fill(TEXTS.zh.padEnd(20001, TEXTS.zh));
+  await pressButton(page, 'Үгсэд задлах');
+  await captureScreen(page, 'tools/reader-too-long');
+  await getLabel(page, 'Эх').fill(TEXTS.zh.padEnd(20000, TEXTS.zh));
+  await pressButton(page, 'Үгсэд задлах');
+  await pressButton(page, /шинэ үгийг бүлэгт нэмэх$/);
+  await captureScreen(page, 'tools/reader-groups');
 });

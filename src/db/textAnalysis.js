@@ -41,6 +41,16 @@ const getChineseRanks = async (database, text) => {
   return new Map(rows.map(({form, rank}) => [form, rank]));
 };
 
+/** Maps each character of `text` that a headword uses to its usual syllable. */
+const getDefaultSyllables = async (database, text) => {
+  const rows = await database.getAllAsync(
+    `SELECT char, defaultSyllable FROM dictionary.characters
+     WHERE char IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(listHanCharacters(text))],
+  );
+  return new Map(rows.map(row => [row.char, row.defaultSyllable]));
+};
+
 /** Maps each of `forms` to the ids of the entries and own words that it can stand for. */
 const findCardIds = async (database, lang, forms) => {
   const [entriesByForm, words] = await Promise.all([
@@ -83,7 +93,7 @@ const tokenizeEnglish = async (database, text) => {
 
 /**
  * Returns `{lang, tokens, knownPercent, counts, newCardIds}`. A word's token is `{text, form,
- * status, items}`, with its most likely study item first. Any other token has only `text`.
+ * reading, status, items}`, with its most likely study item first. Other tokens have only `text`.
  */
 export const analyzeText = async (database, pastedText) => {
   const text = normalizePastedText(pastedText);
@@ -96,12 +106,24 @@ export const analyzeText = async (database, pastedText) => {
       ...new Set([...cardIdsByForm.values()].flat()),
     ]),
   );
+  const syllablesByCharacter = await getDefaultSyllables(database, text);
+  const getUnlistedReading = form => {
+    const syllables = [...form].map(character =>
+      syllablesByCharacter.get(character),
+    );
+    return syllables.every(Boolean) ? syllables.join(' ') : '';
+  };
   const annotateWord = token => {
     const items = sortByLikelihood(
       token.form,
       cardIdsByForm.get(token.form).map(cardId => itemsById.get(cardId)),
     );
-    return {...token, items, status: getWordStatus(items[0], settings)};
+    return {
+      ...token,
+      items,
+      reading: items[0]?.reading ?? getUnlistedReading(token.form),
+      status: getWordStatus(items[0], settings),
+    };
   };
   const annotatedTokens = tokens.map(token =>
     token.form ? annotateWord(token) : token,

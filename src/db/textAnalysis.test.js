@@ -47,6 +47,12 @@ test.each(['他说：“OK, 3点见！”\n好', '"Wait," he said - 3 times.\nOK
   },
 );
 
+test('a name outside the dictionary is one token, with pinyin', async () => {
+  expect((await analyzeText(database, '乌兰巴托')).tokens).toMatchObject([
+    {status: 'unlisted', reading: 'wū lán bā tuō'},
+  ]);
+});
+
 test('an own word is one token', async () => {
   await saveRecords(database, {words: [buildWord({headword: '乌兰巴托'})]});
   expect(await listHeadwords('去乌兰巴托')).toEqual(['去', '乌兰巴托']);

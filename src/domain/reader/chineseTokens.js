@@ -38,13 +38,29 @@ const splitHanRun = (run, ranksByForm) => {
   return forms;
 };
 
+/** Joins adjacent unlisted characters, which are usually one name or rare word. */
+const joinUnlistedForms = (forms, ranksByForm) => {
+  const joinedForms = [];
+  for (const form of forms) {
+    const lastForm = joinedForms.at(-1);
+    const canJoin =
+      lastForm?.length < MAX_WORD_LENGTH &&
+      !ranksByForm.has(lastForm) &&
+      !ranksByForm.has(form);
+    joinedForms.push(canJoin ? joinedForms.pop() + form : form);
+  }
+  return joinedForms;
+};
+
 /** Splits `text` into tokens `{text, form?}`. Only a word has a `form`. Ranks start at 1. */
 export const splitChineseText = (text, ranksByForm) =>
   text
     .split(HAN_RUN_PATTERN)
     .flatMap((run, index) =>
       index % 2 === 1
-        ? splitHanRun(run, ranksByForm).map(form => ({text: form, form}))
+        ? joinUnlistedForms(splitHanRun(run, ranksByForm), ranksByForm).map(
+            form => ({text: form, form}),
+          )
         : {text: run},
     )
     .filter(token => token.text);

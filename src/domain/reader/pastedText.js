@@ -7,8 +7,8 @@ export const MAX_TEXT_LENGTH = 20000;
 const MIN_BLOCK_LENGTH = 40;
 const MAX_BLOCK_LENGTH = 120;
 const SENTENCE_END_PATTERN = /[.!?。！？]/;
-const TRAILING_PUNCTUATION_PATTERN =
-  /^[.,!?;:%…。，、！？；："'\p{Pe}\p{Pf}-]{0,4}/u;
+const PREFIX_PATTERN = /["'\p{Ps}\p{Pi}]{1,2}$/u;
+const SUFFIX_PATTERN = /^[.,!?;:%…。，、！？；："'\p{Pe}\p{Pf}-]{0,4}/u;
 
 /** Keeps paragraphs. Text from a PDF can hold radicals (⼈) in place of characters (人). */
 export const normalizePastedText = text =>
@@ -32,29 +32,35 @@ export const detectTextLanguage = text => {
   return hanCount >= englishCount ? 'zh' : 'en';
 };
 
-/** Groups `tokens` into blocks. Punctuation becomes a word's `suffix`, so no line starts with it. */
+const isBlockFull = block =>
+  block.length >= MAX_BLOCK_LENGTH ||
+  (block.length >= MIN_BLOCK_LENGTH &&
+    SENTENCE_END_PATTERN.test(block.at(-1).suffix ?? ''));
+
+/** Groups `tokens` into blocks. Punctuation becomes a word's `prefix` or `suffix`, and wraps with it. */
 export const groupIntoBlocks = tokens => {
   const blocks = [[]];
+  let prefix;
   for (const token of tokens) {
     const block = blocks.at(-1);
     if (token.form) {
-      const isFull =
-        block.length >= MAX_BLOCK_LENGTH ||
-        (block.length >= MIN_BLOCK_LENGTH &&
-          SENTENCE_END_PATTERN.test(block.at(-1).suffix ?? ''));
-      if (isFull) {
+      if (isBlockFull(block)) {
         blocks.push([]);
       }
-      blocks.at(-1).push(token);
+      blocks.at(-1).push({...token, prefix});
+      prefix = undefined;
       continue;
     }
-    const [suffix] =
-      block.length > 0 ? TRAILING_PUNCTUATION_PATTERN.exec(token.text) : [''];
+    const [suffix] = block.length > 0 ? SUFFIX_PATTERN.exec(token.text) : [''];
     if (suffix) {
-      block.push({...block.pop(), suffix});
+      block.at(-1).suffix = suffix;
     }
-    const [firstLine, ...otherLines] = token.text
-      .slice(suffix.length)
+    const remainder = token.text.slice(suffix.length);
+    const prefixMatch =
+      token === tokens.at(-1) ? null : PREFIX_PATTERN.exec(remainder);
+    prefix = prefixMatch?.[0];
+    const [firstLine, ...otherLines] = remainder
+      .slice(0, prefixMatch?.index)
       .split('\n')
       .map(line => (line.trim() ? [{text: line.trim()}] : []));
     block.push(...firstLine);

@@ -13,10 +13,10 @@ test.each([
 
 test('punctuation stays with its word, and a paragraph starts a block', () => {
   expect(
-    groupIntoBlocks([createWord('好'), {text: '！”\n2.'}, createWord('走')]),
+    groupIntoBlocks([createWord('好'), {text: '！”\n2. “'}, createWord('走')]),
   ).toEqual([
     [{...createWord('好'), suffix: '！”'}],
-    [{text: '2.'}, createWord('走')],
+    [{text: '2.'}, {...createWord('走'), prefix: '“'}],
   ]);
 });
 

@@ -1,4 +1,6 @@
+import ListCard from '../../components/ListCard';
 import StateMessage from '../../components/StateMessage';
+import TextReaderRow from '../../components/words/TextReaderRow';
 import {useSearchHistory} from '../../hooks/useSearchHistory';
 import ScrollArea from './ScrollArea';
 import SearchHistory from './SearchHistory';
@@ -31,6 +33,9 @@ const EmptyQueryView = ({search, onRepeatSearch, onOpenItem}) => {
   }
   return (
     <ScrollArea>
+      <ListCard>
+        <TextReaderRow />
+      </ListCard>
       {historyList ?? (
         <StateMessage
           pose="default"

@@ -31,7 +31,7 @@ export default {
   formatCalculate: localDate =>
     `Тооцоолох · ${calendarStrings.formatDay(localDate)}`,
   formatDaysLeft: localDate =>
-    `өдөр үлдлээ · ${calendarStrings.formatDay(localDate)}`,
+    `өдөр үлдлээ\n${calendarStrings.formatDay(localDate)}`,
   formatExamTitle: level => `${level} шалгалт`,
   formatLevelRange: (firstLevel, lastLevel) =>
     `${firstLevel} – ${lastLevel} түвшний үзээгүй үгсийг тооцсон.`,

@@ -7,10 +7,15 @@ import strings from './strings';
 const TEXT_SIZES = {zh: 24, en: 18};
 
 const Token = ({lang, token, onSelectWord}) => {
-  const {text, suffix, status, items} = token;
+  const {prefix, text, suffix, reading, status} = token;
   const size = TEXT_SIZES[lang];
   return (
     <View style={styles.token}>
+      {prefix && (
+        <MarkedWord size={size} style={styles.prefix}>
+          {prefix}
+        </MarkedWord>
+      )}
       {status ? (
         <Pressable
           role="button"
@@ -18,9 +23,7 @@ const Token = ({lang, token, onSelectWord}) => {
           hitSlop={4}
           style={({pressed}) => [styles.word, pressed && styles.pressed]}
           onPress={() => onSelectWord(token)}>
-          {lang === 'zh' && (
-            <Reading lang={lang} reading={items[0]?.reading} size={12} />
-          )}
+          {lang === 'zh' && <Reading lang={lang} reading={reading} size={12} />}
           <MarkedWord status={status} size={size}>
             {text}
           </MarkedWord>
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
   token: {alignItems: 'flex-end', flexDirection: 'row', maxWidth: '100%'},
   word: {alignItems: 'center', flexShrink: 1},
   pressed: {opacity: 0.5},
+  prefix: {marginRight: -3},
   suffix: {marginLeft: -3},
 });
 
