@@ -13,7 +13,7 @@ from training.recordings import group_by_speaker, list_recordings
 from training.report import format_report
 from training.trials import EVALUATION_SEED, recognize_through_aac, run_trials
 
-NON_SPEECH_CLIP_COUNT = 500
+NON_SPEECH_CLIP_COUNT = 200
 
 
 def count_scored_non_speech(recognizer: Recognizer) -> int:

@@ -19,7 +19,7 @@ from training.networks import SyllableNetwork, create_tone_network
 from training.spectrogram_augmentation import augment_spectrograms
 
 BATCH_SIZE = 64
-SYLLABLE_STEP_COUNT = 6000
+SYLLABLE_STEP_COUNT = 1800
 TONE_STEP_COUNT = 1200
 MAX_LEARNING_RATE = 4e-3
 WEIGHT_DECAY = 0.05
