@@ -30,7 +30,7 @@ const queueReviewsWithRevokedToken = async (page, learner) => {
     headers: {Authorization: `Bearer ${token}`},
   });
   await pressButton(page, 'Хаах');
-  await expect(getText(page, /^Дахин нэвтэрнэ үү/)).toBeVisible();
+  await expect(getText(page, /^Дахин нэвтрээрэй/)).toBeVisible();
 };
 
 test('a wrong code shows its own message', async ({page}) => {

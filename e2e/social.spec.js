@@ -85,7 +85,7 @@ test("a failed like rolls back, and a friend's word is saved to a group", async 
   const heldRoutes = [];
   await page.route('**/like', route => heldRoutes.push(route));
   await pressButton(page, 'Таалагдлаа, 0');
-  await expect(getButton(page, 'Таалагдсаныг болих, 1')).toBeVisible();
+  await expect(getButton(page, 'Таалагдсаныг цуцлах, 1')).toBeVisible();
   await expect.poll(() => heldRoutes.length).toBe(1);
   await heldRoutes[0].abort();
   await expect(getButton(page, 'Таалагдлаа, 0')).toBeVisible();

@@ -44,7 +44,7 @@ test('Progress shows the history offline and practises the hardest words', async
   await expect(getLabel(page, /^HSK 1, .*: 3\. Сурч буй: 1$/)).toBeVisible();
   await expect(getLabel(page, /сарын \d+: 3 үг$/)).toBeVisible();
   await pressButton(page, 'Хэцүү үгсээ бататгах');
-  await pressButton(page, /^Утгаас үг/);
+  await pressButton(page, /^Утгаар нь санах/);
   await expect(getText(page, '0 / 1')).toBeVisible();
 });
 
@@ -54,7 +54,7 @@ test('the level check sets the level in onboarding, and a known word is reversib
   const device = await createDevice(`${createUniqueName()}@example.com`);
   await openApp(page, device);
   await pressButton(page, 'Үргэлжлүүлэх');
-  await pressButton(page, 'Мэдэхгүй бол сорил өгөх');
+  await pressButton(page, 'Сорилоор түвшнээ тогтоох');
   await pressButton(page, 'Эхлэх');
   await answerLevelCheck(page, device.database, 4);
   await pressButton(page, 'HSK 4 түвшнээс эхлэх');
@@ -116,7 +116,7 @@ test('the three practice modes leave the schedule unchanged', async ({
   await openTab(page, 'Багц');
   await pressButton(page, /^Хоол/);
   await pressButton(page, 'Дасгал');
-  for (const mode of [/^Утгаас үг/, /^Сонсох/]) {
+  for (const mode of [/^Утгаар нь санах/, /^Сонсох/]) {
     await pressButton(page, mode);
     await gradeCards(page, 1, 'Санасан$');
     await expect(getLabel(page, '100% зөв')).toBeVisible();

@@ -64,7 +64,7 @@ test('autofill reads the dictionary offline, and asks the server for other words
   await expect(getText(page, 'Сүлжээ байхгүй')).toBeVisible();
   await context.setOffline(false);
   await pressButton(page, 'Дахин оролдох');
-  await expect(getLabel(page, 'Дуудлага (пиньинь)')).toHaveValue('měnggǔbāo');
+  await expect(getLabel(page, 'Галиг (пиньинь)')).toHaveValue('měnggǔbāo');
   await expect(getLabel(page, 'Монгол утга')).toHaveValue('гэр');
   await expect(getLabel(page, 'Жишээ 1')).toBeHidden();
   await expect(getButton(page, 'Хадгалах')).toBeEnabled();

@@ -55,9 +55,9 @@ test("11. a post disappears from friends' feeds at its third report", async ({
   await expect(getText(page, 'Хямд зарна')).toBeVisible();
 
   await pressButton(page, 'Нийтлэлийн үйлдлүүд');
-  await pressButton(page, /^Гомдол мэдэгдэх/);
+  await pressButton(page, /^Гомдол гаргах/);
   await pressButton(page, /^Спам/);
 
-  await expect(getText(page, 'Нийтлэл алга байна')).toBeVisible();
+  await expect(getText(page, 'Одоогоор нийтлэл алга')).toBeVisible();
   expect((await listPosts(friends[3].apiClient)).posts).toEqual([]);
 });

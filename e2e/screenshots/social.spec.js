@@ -77,7 +77,7 @@ test('feed and post form', async ({page, context}) => {
   await addFriends(learner, friends);
   await syncGameXp(learner, 34);
   await openSocialScreen(page, learner, 'Нийтлэл');
-  await captureWithText(page, 'Нийтлэл алга байна', 'feed-empty');
+  await captureWithText(page, 'Одоогоор нийтлэл алга', 'feed-empty');
 
   const hiddenPost = await createPost(learner.apiClient, {text: 'Ном зарна'});
   await createPost(friends[0].apiClient, {
@@ -98,7 +98,7 @@ test('feed and post form', async ({page, context}) => {
     'Нийтлэлийн үйлдлүүд',
   );
   await captureScreen(page, 'social/feed-actions');
-  await pressButton(page, /^Гомдол мэдэгдэх/);
+  await pressButton(page, /^Гомдол гаргах/);
   await captureScreen(page, 'social/feed-report');
   await pressButton(page, 'Хаах');
   await getText(page, 'Ном зарна').scrollIntoViewIfNeeded();

@@ -116,7 +116,7 @@ test('practice modes and the text reader', async ({page}) => {
   await captureScreen(page, 'tools/practice-deck');
   await pressButton(page, 'Дасгал');
   await captureScreen(page, 'tools/practice-modes');
-  await pressButton(page, /^Утгаас үг/);
+  await pressButton(page, /^Утгаар нь санах/);
   await captureScreen(page, 'tools/practice-meaning');
   await pressButton(page, 'Хариуг харах');
   await captureScreen(page, 'tools/practice-answer');

@@ -61,7 +61,7 @@ test('dictionary and word detail', async ({page}) => {
   await pressButton(page, 'Болсон');
   await pressButton(page, 'Үгийн үйлдлүүд');
   await captureScreen(page, 'dictionary/word-actions');
-  await pressButton(page, 'Өөрийнхөөрөө тайлбарлах');
+  await pressButton(page, 'Утгыг нь өөрөө бичих');
   await captureScreen(page, 'dictionary/own-meaning');
   await pressButton(page, 'Болих');
   await pressButton(page, 'Буцах');

@@ -13,8 +13,8 @@ export default {
   listenToExample: 'Жишээ сонсох',
   loading: 'Ачаалж байна',
   missingVoiceTitles: {
-    voice_missing_zh: 'Утсанд хятад хэлний хоолой алга',
-    voice_missing_en: 'Утсанд англи хэлний хоолой алга',
+    voice_missing_zh: 'Утсанд хятад хэлний дуу хоолой алга',
+    voice_missing_en: 'Утсанд англи хэлний дуу хоолой алга',
   },
   newCardLimit: {
     goalReachedTitle: 'Өдрийн зорилгодоо хүрлээ',
@@ -22,15 +22,15 @@ export default {
       'Нэг өдөрт сурах үгийн дээд хэмжээнд хүрлээ. Маргааш шинэ үгс нээгдэнэ.',
     levelFinishedTitle: 'Шинэ үг үлдсэнгүй',
     levelFinishedMessage:
-      'Эндхийн бүх үгийг үзжээ. Өөр түвшин сонгох эсвэл өөрийн үгээ нэмээрэй.',
+      'Бүх үгийг нь үзжээ. Өөр түвшин сонгох эсвэл өөрийн үгээ нэмж болно.',
     pausedTitle: 'Шинэ үгийг түр зогсоосон',
-    pausedMessage: 'Өдөр бүр шинэ үг сурахаа сэргээх үү?',
+    pausedMessage: 'Сэргээвэл өдөр бүр шинэ үг нэмэгдэнэ.',
     resume: 'Сэргээх',
     formatRaiseGoal: goal => `Өдөрт ${goal} үг болгох`,
     formatRaiseGoalMessage: goal =>
-      `Таны зорилго өдөрт ${goal} шинэ үг. Илүү олныг сурахын тулд зорилгоо нэмэх үү?`,
+      `Таны зорилго өдөрт ${goal} шинэ үг. Үүнээс олон үг сурах бол зорилгоо нэмээрэй.`,
   },
-  offlineHint: 'Интернет холболтоо шалгаад дахин оролдоорой.',
+  offlineHint: 'Интернэт холболтоо шалгаад дахин оролдоорой.',
   ownWord: 'Миний үг',
   paceStatuses: {
     onTime: 'Энэ хурдаараа амжина',
@@ -59,9 +59,9 @@ export default {
   },
   // iOS has no Mongolian interface, so its menu names are given in English.
   voiceInstructions: {
-    ios: 'Утасныхаа Settings › Accessibility › Spoken Content › Voices хэсгээс энэ хэлний хоолойг татаж аваарай. Дараа нь сүлжээгүй үед ч сонсож болно.',
+    ios: 'Утасныхаа Settings › Accessibility › Spoken Content › Voices хэсгээс энэ хэлний дуу хоолойг татаж аваарай. Дараа нь сүлжээгүй үед ч сонсож болно.',
     default:
-      'Утасныхаа Тохиргоо › Хандалт › Бичвэрийг яриа болгох хэсгээс энэ хэлний хоолойг татаж аваарай. Дараа нь сүлжээгүй үед ч сонсож болно.',
+      'Утасныхаа Тохиргоо › Хандалт › Бичвэрийг яриа болгох хэсгээс энэ хэлний дуу хоолойг татаж аваарай. Дараа нь сүлжээгүй үед ч сонсож болно.',
   },
   formatDecrease: label => `${label}: хасах`,
   formatDueTomorrow: count =>

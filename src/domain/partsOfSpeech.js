@@ -10,7 +10,7 @@ export const PART_OF_SPEECH_LABELS = {
   modal: 'баймж үйл үг',
   noun: 'нэр үг',
   numeral: 'тооны нэр',
-  onomatopoeia: 'дуурайх үг',
+  onomatopoeia: 'авиа дуурайх үг',
   particle: 'сул үг',
   phrase: 'хэллэг',
   prefix: 'угтвар',

@@ -13,7 +13,7 @@ const listExampleCells = getCellPair =>
 
 const HEADER_CELLS = [
   'Үг',
-  'Дуудлага',
+  'Галиг',
   'Утга',
   ...listExampleCells(index => [
     `Жишээ ${index + 1}`,

@@ -14,8 +14,8 @@ STATUSES = {"draft": "Ноорог", "scheduled": "Товлосон", "published
 STATUS_ACTIONS = {"draft": "Ноорог", "scheduled": "Цаг товлох", "published": "Нийтлэх"}
 
 POST_REPORT_REASONS = {
-    "spam": "Спам, сурталчилгаа",
-    "harassment": "Доромжлол",
+    "spam": "Спам, зар сурталчилгаа",
+    "harassment": "Доромжлол, дарамт",
     "inappropriate": "Зохисгүй агуулга",
     "other": "Бусад",
 }
@@ -47,7 +47,7 @@ ERRORS = {
     "email_refused": "Энэ хаяг руу захиа илгээж чадсангүй. Хаягаа шалгаарай.",
     "empty_reel": "Агуулга бичих эсвэл видео оруулаарай.",
     "invalid_blocked_word": (
-        f"Мөр бүрт {MAX_BLOCKED_WORD_LENGTH} хүртэлх тэмдэгттэй нэг үг эсвэл хэллэг бичээрэй."
+        f"Мөр бүрд {MAX_BLOCKED_WORD_LENGTH} хүртэлх тэмдэгттэй нэг үг эсвэл хэллэг бичээрэй."
     ),
     "invalid_body": f"Агуулга {MAX_BODY_LENGTH} тэмдэгтээс хэтрэхгүй байх ёстой.",
     "invalid_code": "6 оронтой кодоо оруулаарай.",

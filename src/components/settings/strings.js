@@ -29,7 +29,7 @@ export default {
   username: 'Хэрэглэгчийн нэр',
   usernameHint: 'Найзууд тань таныг энэ нэрээр олно.',
   usernameInvalid:
-    '3–20 тэмдэгт: латин үсэг, тоо, доогуур зураас (_) ашиглана.',
+    '3–20 тэмдэгт: латин үсэг, тоо, доогуур зураас (_) ашиглаарай.',
   formatGoalDuration: minuteCount => `Өдөрт ${minuteCount} орчим минут`,
   formatMonthlyWords: wordCount => `шинэ үг · сард ${wordCount} үг`,
 };

@@ -56,7 +56,7 @@ export default {
   suspendHint: 'Сэргээх хүртэл давталтад орохгүй',
   unmarkKnown: 'Сурах үгсдээ буцаах',
   unmarkKnownHint: '«Мэддэг» тэмдэглэгээг арилгана',
-  unsuspend: 'Давталтад сэргээх',
+  unsuspend: 'Давталтыг сэргээх',
   wordDeleted: 'Энэ үг устгагдсан байна',
   formatDeleteTitle: name => `«${name}» үгийг устгах уу?`,
 };

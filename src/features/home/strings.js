@@ -28,7 +28,7 @@ export default {
   reels: 'Рийл',
   progressTitle: 'Миний ахиц',
   formatBacklog: dueCount =>
-    `${dueCount} үг хүлээж байна. Мартагдах дөхсөнөөс нь эхэлнэ.`,
+    `${dueCount} үг хүлээж байна. Мартах дөхсөн үгсээс эхэлнэ.`,
   formatStartRound: cardCount => `${cardCount} үг давтах`,
   formatStreak: dayCount => `Дараалсан өдөр: ${dayCount}`,
   formatTodayXp: xp => `Өнөөдрийн оноо: ${xp} XP`,

@@ -1,5 +1,5 @@
 export default {
-  introTitle: 'Аль түвшнээс эхлэхээ мэдье',
+  introTitle: 'Аль түвшнээс эхлэх вэ?',
   start: 'Эхлэх',
   question: 'Энэ үг ямар утгатай вэ?',
   skip: 'Энэ үгийг мэдэхгүй',
@@ -7,7 +7,7 @@ export default {
   quitMessage: 'Өгсөн хариултууд тань хадгалагдахгүй.',
   quit: 'Орхих',
   resume: 'Үргэлжлүүлэх',
-  resultSubtitle: 'Үгийн сангаар тань тооцсон санал',
+  resultSubtitle: 'Үгийн санд тань үндэслэн тооцлоо',
   correctByLevel: 'Зөв хариулт, түвшнээр',
   decline: 'Түвшнээ өөрчлөхгүй',
   formatAccept: level => `${level} түвшнээс эхлэх`,

@@ -7,7 +7,7 @@ export default {
   done: 'Болсон',
 
   premium: 'Тоть Премиум',
-  premiumOffer: 'Тоглоом, рийлийг хязгааргүй нээх',
+  premiumOffer: 'Хязгааргүй тоглоом, рийл, AI тайлбар',
 
   studySection: 'Суралцах',
   reminderSection: 'Сануулга',
@@ -63,7 +63,7 @@ export default {
   deleteMessage:
     'Үгс, ахиц, найзууд, нийтлэл тань бүгд устана. Буцааж сэргээх боломжгүй.',
   deleteSubscriptionNote:
-    'Премиум захиалга өөрөө цуцлагдахгүй. App Store эсвэл Google Play дээрээс цуцлаарай.',
+    'Премиум эрхийн сунгалт үүгээр цуцлагдахгүй. App Store эсвэл Google Play дээрээс цуцлаарай.',
   deleteAction: 'Бүрмөсөн устгах',
 
   formatDailyGoal: goal => `Өдөрт ${goal} шинэ үг`,

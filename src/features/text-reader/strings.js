@@ -1,11 +1,12 @@
 export default {
-  prompt: 'Хятад эсвэл англи эх буулгаарай. Мэдэхгүй үгсийг тань олж өгье.',
+  prompt:
+    'Хятад эсвэл англи эх хуулж буулгаарай. Мэдэхгүй үгсийг тань олж өгье.',
   text: 'Эх',
   placeholder: 'Нийтлэл, хичээлийн эх, дууны үг…',
   analyze: 'Үгсэд задлах',
   edit: 'Эхийг засах',
   clear: 'Эхийг арилгах',
-  noWords: 'Хятад эсвэл англи үг олдсонгүй. Эхээ буулгаарай.',
+  noWords: 'Хятад эсвэл англи үг олдсонгүй. Эхээ хуулж буулгаарай.',
   knownShare: 'Мэддэг үгсийн хувь',
   knownCaption: 'мэддэг',
   statuses: {
@@ -17,8 +18,9 @@ export default {
   assumptionNote: 'Сонгосон түвшнээс тань доогуурх үгсийг мэддэгт тооцсон.',
   tapHint: 'Үг дээр дарж утгыг нь хараарай.',
   noNewWords: 'Нэмэх шинэ үг алга',
-  unlistedMessage: 'Энэ үг тольд алга. Утгыг нь мэдвэл өөрийн үгээр нэмээрэй.',
-  addOwnWord: 'Өөрийн үгээр нэмэх',
+  unlistedMessage:
+    'Энэ үг тольд алга. Утгыг нь мэдвэл өөрийн үг болгон нэмээрэй.',
+  addOwnWord: 'Өөрийн үг нэмэх',
   formatAddNewWords: count => `${count} шинэ үгийг бүлэгт нэмэх`,
   formatLength: (length, maxLength) => `${length} / ${maxLength} тэмдэгт`,
   formatTooLong: (length, maxLength) =>

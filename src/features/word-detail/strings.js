@@ -14,7 +14,7 @@ export default {
   practiseWriting: 'Бичиж сурах',
   createPost: 'Найзууддаа нийтлэх',
   ownMeaning: 'Миний бичсэн утга',
-  editOwnMeaning: 'Өөрийнхөөрөө тайлбарлах',
+  editOwnMeaning: 'Утгыг нь өөрөө бичих',
   ownMeaningHint: 'Карт дээр энэ утга гарна. Хоосон орхивол толийн утга гарна.',
   notStarted: 'Хараахан сураагүй',
   known: 'Мэддэг үг тул давталтад орохгүй',

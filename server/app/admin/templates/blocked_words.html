@@ -7,7 +7,7 @@
   <div class="stack">
     {{ macros.render_csrf_input() }}
     <div class="field">
-      <label for="words">Мөр бүрт нэг үг эсвэл хэллэг</label>
+      <label for="words">Мөр бүрд нэг үг эсвэл хэллэг</label>
       <textarea id="words" name="words" rows="16" spellcheck="false">{{ words }}</textarea>
     </div>
     {{ macros.render_error(error_code) }}

@@ -3,14 +3,14 @@ export default {
   delete: 'Устгах',
   deleteMessage: 'Устгасан нийтлэлийг сэргээх боломжгүй.',
   deleteTitle: 'Нийтлэлээ устгах уу?',
-  empty: 'Нийтлэл алга байна',
+  empty: 'Одоогоор нийтлэл алга',
   emptyHint:
     'Таны болон найзуудын тань нийтлэл энд харагдана. Сурсан үгээ хуваалцаарай.',
   hidden: 'Гомдол ирсэн тул редактор шалгах хүртэл найзуудад тань харагдахгүй.',
   postActions: 'Нийтлэлийн үйлдлүүд',
-  report: 'Гомдол мэдэгдэх',
+  report: 'Гомдол гаргах',
   reported: 'Гомдлыг тань хүлээн авлаа',
-  reportHint: 'Хэн мэдэгдсэнийг нийтлэгч харахгүй',
+  reportHint: 'Нэр тань нийтлэгчид харагдахгүй',
   reportReasons: {
     spam: 'Спам, зар сурталчилгаа',
     harassment: 'Доромжлол, дарамт',
@@ -29,7 +29,7 @@ export default {
     return minutes > 0 ? `${minutes} минутын өмнө` : 'Дөнгөж сая';
   },
   formatLike: ({isLiked, likes}) =>
-    `${isLiked ? 'Таалагдсаныг болих' : 'Таалагдлаа'}, ${likes}`,
+    `${isLiked ? 'Таалагдсаныг цуцлах' : 'Таалагдлаа'}, ${likes}`,
   formatResult: ({score, correct, total}) =>
     `${score} оноо · ${correct}/${total} зөв`,
   formatSaveWord: headword => `${headword}: бүлэгт нэмэх`,

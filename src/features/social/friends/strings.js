@@ -8,5 +8,5 @@ export default {
   search: 'Найзаа нэрээр нь хайх',
   sentRequests: 'Илгээсэн хүсэлт',
   formatNoFriendsHint: username =>
-    `Найзаа дээрээс хайж нэмээрэй. Таныг ${username} нэрээр олно.`,
+    `Найзаа нэрээр нь хайж нэмээрэй. Таныг ${username} нэрээр олно.`,
 };
