@@ -4,12 +4,16 @@ import {useAccount} from './useAccount';
 
 export const LOCAL_QUERY_KEY = 'local';
 
-export const invalidateLocalQueries = queryClient =>
-  queryClient.invalidateQueries({queryKey: [LOCAL_QUERY_KEY]});
+export const invalidateLocalQueries = queryClient => {
+  const filters = {queryKey: [LOCAL_QUERY_KEY]};
+  // Invalidation alone lets a first or an inactive read finish, and caches its outdated result.
+  queryClient.cancelQueries(filters);
+  return queryClient.invalidateQueries(filters);
+};
 
 /**
  * Runs `readData(database)`, and again after each write, sync and change of date. A screen that is
- * not focused waits until it is.
+ * not focused keeps its data and waits until it is.
  */
 export const useLocalQuery = (queryKey, readData, options) => {
   const {database} = useAccount();
@@ -17,7 +21,7 @@ export const useLocalQuery = (queryKey, readData, options) => {
     queryKey: [LOCAL_QUERY_KEY, ...queryKey],
     queryFn: () => readData(database),
     staleTime: Infinity,
-    subscribed: useIsFocused(),
+    enabled: useIsFocused(),
     ...options,
   });
 };

@@ -10,4 +10,4 @@ const getStudyDay = async database => {
 
 /** Returns `{today, hasStudiedToday}`, or `{}` while it loads. It updates on unfocused screens too. */
 export const useStudyDay = () =>
-  useLocalQuery(['studyDay'], getStudyDay, {subscribed: true}).data ?? {};
+  useLocalQuery(['studyDay'], getStudyDay, {enabled: true}).data ?? {};
