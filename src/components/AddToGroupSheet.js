@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {
   addToGroup,
-  createGroup,
   listContainingGroupIds,
   listGroups,
   removeFromGroup,
@@ -13,7 +12,7 @@ import QueryView from './QueryView';
 import Sheet from './Sheet';
 import Text from './Text';
 import GroupChecklist from './words/GroupChecklist';
-import GroupDialog from './words/GroupDialog';
+import NewGroupDialog from './words/NewGroupDialog';
 import strings from './words/strings';
 
 /** Adds `cardIds` to groups of `lang`, or removes them. Each change is saved at once. */
@@ -29,9 +28,6 @@ const AddToGroupSheet = ({lang, cardIds, onDismiss}) => {
   const linkUpdate = useLocalMutation((database, {groupId, isSelected}) =>
     (isSelected ? addToGroup : removeFromGroup)(database, {groupId, cardIds}),
   );
-  const creation = useLocalMutation(createGroup, {
-    onSuccess: () => setIsCreating(false),
-  });
   return (
     <>
       <Sheet title={strings.addToGroup} onDismiss={onDismiss}>
@@ -51,10 +47,9 @@ const AddToGroupSheet = ({lang, cardIds, onDismiss}) => {
         <Button label={strings.done} onPress={onDismiss} />
       </Sheet>
       {isCreating && (
-        <GroupDialog
+        <NewGroupDialog
           lang={lang}
-          isSaving={creation.isPending}
-          onSubmit={group => creation.mutate({...group, cardIds})}
+          cardIds={cardIds}
           onDismiss={() => setIsCreating(false)}
         />
       )}

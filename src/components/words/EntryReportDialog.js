@@ -6,6 +6,7 @@ import {
   saveEntryReport,
 } from '../../db/entryReports';
 import {normalizeText} from '../../domain/words';
+import {useExclusiveMutation} from '../../hooks/useExclusiveMutation';
 import {useLocalMutation} from '../../hooks/useLocalMutation';
 import {showToast} from '../../store/uiStore';
 import ChipGroup from '../ChipGroup';
@@ -54,15 +55,17 @@ const EntryReportDialog = ({item, onSaved, onDismiss}) => {
   const {
     field: {value: reason, onChange: setReason},
   } = useController({control, name: 'reason'});
-  const submission = useLocalMutation(
-    (database, values) => saveReport(database, item.id, values),
-    {
-      onSuccess: ownMeaningMn => {
-        showToast(ownMeaningMn ? strings.savedWithMeaning : strings.saved);
-        onSaved?.();
-        onDismiss();
+  const submission = useExclusiveMutation(
+    useLocalMutation(
+      (database, values) => saveReport(database, item.id, values),
+      {
+        onSuccess: ownMeaningMn => {
+          showToast(ownMeaningMn ? strings.savedWithMeaning : strings.saved);
+          onSaved?.();
+          onDismiss();
+        },
       },
-    },
+    ),
   );
   const submitForm = handleSubmit(values => submission.mutate(values));
   const fieldName = reason === 'meaning' ? 'meaningMn' : 'comment';

@@ -8,11 +8,9 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import Text from '../../components/Text';
-import GroupDialog from '../../components/words/GroupDialog';
+import NewGroupDialog from '../../components/words/NewGroupDialog';
 import wordStrings from '../../components/words/strings';
 import TextReaderRow from '../../components/words/TextReaderRow';
-import {createGroup} from '../../db/groups';
-import {useLocalMutation} from '../../hooks/useLocalMutation';
 import {useSettings} from '../../hooks/useSettings';
 import {ROUTES} from '../../navigation/routes';
 import {MIN_TARGET_SIZE, RADIUS} from '../../theme';
@@ -38,12 +36,7 @@ const DecksScreen = ({navigation}) => {
   const {targets} = useSettings();
   const [isCreating, setIsCreating] = useState(false);
   const summariesQuery = useDeckSummaries();
-  const creation = useLocalMutation(createGroup, {
-    onSuccess: groupId => {
-      setIsCreating(false);
-      navigation.navigate(ROUTES.deckDetail, {deck: {groupId}});
-    },
-  });
+
   return (
     <Screen
       header={
@@ -89,11 +82,12 @@ const DecksScreen = ({navigation}) => {
         )}
       </QueryView>
       {isCreating && (
-        <GroupDialog
+        <NewGroupDialog
           canSelectLanguage
           lang={targets[0]}
-          isSaving={creation.isPending}
-          onSubmit={creation.mutate}
+          onCreated={groupId =>
+            navigation.navigate(ROUTES.deckDetail, {deck: {groupId}})
+          }
           onDismiss={() => setIsCreating(false)}
         />
       )}

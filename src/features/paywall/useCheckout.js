@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {hasPremium} from '../../domain/account';
+import {useExclusiveMutation} from '../../hooks/useExclusiveMutation';
 import {OFFLINE_ERROR_CODE} from '../../services/api/client';
 import {useServices} from '../../services/ServicesContext';
 import {useSessionStore} from '../../store/sessionStore';
@@ -47,9 +48,11 @@ export const useCheckout = ({onActivated}) => {
     confirm: confirmPurchases,
     restore: restorePurchases,
   };
-  const {data, error, isPending, mutate, variables} = useMutation({
-    mutationFn: action => handlers[action.type](action),
-  });
+  const {data, error, isPending, mutate, variables} = useExclusiveMutation(
+    useMutation({
+      mutationFn: action => handlers[action.type](action),
+    }),
+  );
   const runAction = action =>
     mutate(action, {
       onSuccess: ({outcome}) => outcome === 'activated' && onActivated(),

@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {useId, useRef, useState} from 'react';
+import {useId, useState} from 'react';
 import {
   loadStep,
   revertLastStep,
@@ -8,6 +8,7 @@ import {
   startSession,
 } from '../../db/reviewSteps';
 import {useAccount} from '../../hooks/useAccount';
+import {useExclusiveMutation} from '../../hooks/useExclusiveMutation';
 import {useLocalMutation} from '../../hooks/useLocalMutation';
 
 /** Runs a review of `deck`. Each action is saved before the next card is shown. */
@@ -29,28 +30,18 @@ export const useReviewSession = ({deck, isNextRound} = {}) => {
   const [latestStep, setLatestStep] = useState(null);
   const step = latestStep ?? firstStepQuery.data;
 
-  const transition = useLocalMutation(
-    async (_, saveAction) => {
-      const now = Date.now();
-      return loadStep(database, await saveAction(step.session, now), now);
-    },
-    {
-      shouldSync: false,
-      onSuccess: nextStep => setLatestStep(nextStep),
-    },
+  const {mutate: runAction} = useExclusiveMutation(
+    useLocalMutation(
+      async (_, saveAction) => {
+        const now = Date.now();
+        return loadStep(database, await saveAction(step.session, now), now);
+      },
+      {
+        shouldSync: false,
+        onSuccess: nextStep => setLatestStep(nextStep),
+      },
+    ),
   );
-  // A ref, because a double tap arrives before the render that would disable the button.
-  const isSavingRef = useRef(false);
-  const runAction = saveAction => {
-    if (!isSavingRef.current) {
-      isSavingRef.current = true;
-      transition.mutate(saveAction, {
-        onSettled: () => {
-          isSavingRef.current = false;
-        },
-      });
-    }
-  };
 
   return {
     step,

@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import FormField from '../../components/FormField';
 import {isValidEmail, normalizeEmail} from '../../domain/account';
+import {useExclusiveMutation} from '../../hooks/useExclusiveMutation';
 import {requestSignInCode} from '../../services/api/auth';
 import {useServices} from '../../services/ServicesContext';
 import strings from './strings';
@@ -15,10 +16,12 @@ const EMAIL_RULES = {
 const EmailForm = ({onCodeSent}) => {
   const {apiClient} = useServices();
   const {control, handleSubmit} = useForm({defaultValues: {email: ''}});
-  const codeRequest = useMutation({
-    mutationFn: email => requestSignInCode(apiClient, {email}),
-    onSuccess: (_, email) => onCodeSent(email),
-  });
+  const codeRequest = useExclusiveMutation(
+    useMutation({
+      mutationFn: email => requestSignInCode(apiClient, {email}),
+      onSuccess: (_, email) => onCodeSent(email),
+    }),
+  );
   const submitEmail = handleSubmit(({email}) =>
     codeRequest.mutate(normalizeEmail(email)),
   );

@@ -10,6 +10,7 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import Text from '../../components/Text';
 import {normalizeSignInCode, SIGN_IN_CODE_LENGTH} from '../../domain/account';
+import {useExclusiveMutation} from '../../hooks/useExclusiveMutation';
 import {requestSignInCode, verifySignInCode} from '../../services/api/auth';
 import {useServices} from '../../services/ServicesContext';
 import {useSessionStore} from '../../store/sessionStore';
@@ -31,15 +32,17 @@ const SignInCodeScreen = ({navigation, route}) => {
     mutationFn: code => verifySignInCode(apiClient, {email, code}),
     onSuccess: startSession,
   });
-  const codeRequest = useMutation({
-    mutationFn: () => requestSignInCode(apiClient, {email}),
-    onMutate: verification.reset,
-    onSuccess: () => {
-      reset();
-      setResendCount(resendCount + 1);
-      showToast(strings.codeResent);
-    },
-  });
+  const codeRequest = useExclusiveMutation(
+    useMutation({
+      mutationFn: () => requestSignInCode(apiClient, {email}),
+      onMutate: verification.reset,
+      onSuccess: () => {
+        reset();
+        setResendCount(resendCount + 1);
+        showToast(strings.codeResent);
+      },
+    }),
+  );
   const submitCode = handleSubmit(({code}) => verification.mutate(code));
   const codeRules = {
     validate: code => isCompleteCode(code) || strings.codeIncomplete,

@@ -1,4 +1,5 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
+import {useExclusiveMutation} from '../../hooks/useExclusiveMutation';
 import {
   exchangeOauthCode,
   listOauthProviders,
@@ -38,9 +39,11 @@ export const useSocialSignIn = () => {
     retry: true,
     retryDelay: PROVIDER_RETRY_DELAY_MS,
   });
-  const signIn = useMutation({
-    mutationFn: providerId => requestSession(services, providerId),
-    onSuccess: session => session && startSession(session),
-  });
+  const signIn = useExclusiveMutation(
+    useMutation({
+      mutationFn: providerId => requestSession(services, providerId),
+      onSuccess: session => session && startSession(session),
+    }),
+  );
   return {providers: data?.providers ?? [], signIn};
 };

@@ -2,9 +2,8 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import Text from '../../components/Text';
 import GroupChecklist from '../../components/words/GroupChecklist';
-import GroupDialog from '../../components/words/GroupDialog';
-import {createGroup, listGroups} from '../../db/groups';
-import {useLocalMutation} from '../../hooks/useLocalMutation';
+import NewGroupDialog from '../../components/words/NewGroupDialog';
+import {listGroups} from '../../db/groups';
 import {useLocalQuery} from '../../hooks/useLocalQuery';
 import strings from './strings';
 
@@ -22,12 +21,6 @@ const GroupsField = ({control, lang}) => {
         ? [...groupIds, groupId]
         : groupIds.filter(id => id !== groupId),
     );
-  const creation = useLocalMutation(createGroup, {
-    onSuccess: groupId => {
-      setIsCreating(false);
-      toggleGroup({groupId, isSelected: true});
-    },
-  });
   return (
     <>
       <Text role="heading" variant="heading">
@@ -40,10 +33,9 @@ const GroupsField = ({control, lang}) => {
         onCreate={() => setIsCreating(true)}
       />
       {isCreating && (
-        <GroupDialog
+        <NewGroupDialog
           lang={lang}
-          isSaving={creation.isPending}
-          onSubmit={creation.mutate}
+          onCreated={groupId => toggleGroup({groupId, isSelected: true})}
           onDismiss={() => setIsCreating(false)}
         />
       )}

@@ -15,6 +15,7 @@ import {
   validateMeaning,
   validateReading,
 } from '../../domain/words';
+import {useExclusiveMutation} from '../../hooks/useExclusiveMutation';
 import {useLocalMutation} from '../../hooks/useLocalMutation';
 import {showToast} from '../../store/uiStore';
 import {FONTS} from '../../theme';
@@ -33,9 +34,11 @@ const WordForm = ({header, defaultValues}) => {
   } = form;
   const [lang, headwordText] = useWatch({control, name: ['lang', 'headword']});
   const headword = normalizeHeadword(headwordText);
-  const saving = useLocalMutation(saveWord, {
-    onSuccess: () => showToast(strings.formatSaved(headword)),
-  });
+  const saving = useExclusiveMutation(
+    useLocalMutation(saveWord, {
+      onSuccess: () => showToast(strings.formatSaved(headword)),
+    }),
+  );
   // Runs after the render that turns the guard off.
   useEffect(() => {
     if (saving.isSuccess) {

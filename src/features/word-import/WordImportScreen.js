@@ -13,6 +13,7 @@ import UnsavedChangesGuard from '../../components/words/UnsavedChangesGuard';
 import {importItems, previewImport} from '../../db/wordImport';
 import {useAccount} from '../../hooks/useAccount';
 import {useBackButton} from '../../hooks/useBackButton';
+import {useExclusiveMutation} from '../../hooks/useExclusiveMutation';
 import {useLocalMutation} from '../../hooks/useLocalMutation';
 import {ROUTES} from '../../navigation/routes';
 import {useServices} from '../../services/ServicesContext';
@@ -43,7 +44,7 @@ const WordImportScreen = ({navigation, route}) => {
       );
     },
   });
-  const saving = useLocalMutation(importItems);
+  const saving = useExclusiveMutation(useLocalMutation(importItems));
   const preview = parsing.data;
   const savedGroupId = saving.data;
   useBackButton(Boolean(preview), parsing.reset);

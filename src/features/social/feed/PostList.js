@@ -5,6 +5,7 @@ import AddToGroupSheet from '../../../components/AddToGroupSheet';
 import Skeleton from '../../../components/Skeleton';
 import StateMessage from '../../../components/StateMessage';
 import {saveAttachedWord} from '../../../db/postAttachments';
+import {useExclusiveMutation} from '../../../hooks/useExclusiveMutation';
 import {useLocalMutation} from '../../../hooks/useLocalMutation';
 import {PAGE_MARGIN} from '../../../theme';
 import {useCurrentTime} from '../useCurrentTime';
@@ -19,7 +20,7 @@ const PostList = ({feedQuery}) => {
   const refreshProps = usePullToRefresh(feedQuery);
   const {applyPendingLikes, toggleLike} = usePostLikes();
   const [selectedPost, setSelectedPost] = useState(null);
-  const wordSave = useLocalMutation(saveAttachedWord);
+  const wordSave = useExclusiveMutation(useLocalMutation(saveAttachedWord));
   const loadNextPage = () => {
     if (feedQuery.hasNextPage && !feedQuery.isFetchingNextPage) {
       feedQuery.fetchNextPage();

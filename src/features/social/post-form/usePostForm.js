@@ -5,6 +5,7 @@ import {useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 import {normalizePostText} from '../../../domain/posts';
 import {useAccount} from '../../../hooks/useAccount';
+import {useExclusiveMutation} from '../../../hooks/useExclusiveMutation';
 import {ApiError, OFFLINE_ERROR_CODE} from '../../../services/api/client';
 import {createPost} from '../../../services/api/social';
 import {deletePostDraft, savePostDraft} from '../../../services/postDraft';
@@ -30,25 +31,27 @@ export const usePostForm = (userId, defaultValues) => {
     [subscribe, userId],
   );
 
-  const publication = useMutation({
-    mutationFn: async ({id, values: {text, attachment}}) => {
-      // The server copies the attachment from its own records.
-      if (attachment && !(await requestSync())) {
-        throw new ApiError(OFFLINE_ERROR_CODE, 'attachment is not synced');
-      }
-      await createPost(apiClient, {
-        id,
-        text: normalizePostText(text),
-        attachedWordId: attachment?.cardId,
-        attachedResultId: attachment?.gameResultId,
-      });
-    },
-    onSuccess: () => {
-      queryClient.invalidateQueries({queryKey: FEED_QUERY_KEY});
-      showToast(strings.published);
-      return deletePostDraft(userId);
-    },
-  });
+  const publication = useExclusiveMutation(
+    useMutation({
+      mutationFn: async ({id, values: {text, attachment}}) => {
+        // The server copies the attachment from its own records.
+        if (attachment && !(await requestSync())) {
+          throw new ApiError(OFFLINE_ERROR_CODE, 'attachment is not synced');
+        }
+        await createPost(apiClient, {
+          id,
+          text: normalizePostText(text),
+          attachedWordId: attachment?.cardId,
+          attachedResultId: attachment?.gameResultId,
+        });
+      },
+      onSuccess: () => {
+        queryClient.invalidateQueries({queryKey: FEED_QUERY_KEY});
+        showToast(strings.published);
+        return deletePostDraft(userId);
+      },
+    }),
+  );
 
   const submitPost = handleSubmit(values => {
     // A retry keeps its id, so that a lost response does not lead to a second post.
