@@ -63,6 +63,7 @@ export const buildActiveCardSource = ({settings, deck}) => {
   };
 };
 
+// After a change of timezone, a due card can already have today's log, and cannot be graded again.
 const selectDueCards = (
   database,
   columns,
@@ -70,9 +71,10 @@ const selectDueCards = (
 ) => {
   const {source, parameters} = buildActiveCardSource(options);
   return database.getAllAsync(
-    `SELECT ${columns} FROM ${source} AND dueAt < $dueBefore AND lastReviewedAt < $startOfDay
+    `SELECT ${columns} FROM ${source} AND dueAt < $dueBefore
+       AND id NOT IN (SELECT cardId FROM reviewLogs WHERE localDate = $today AND NOT deleted)
      ORDER BY dueAt`,
-    {...parameters, $startOfDay: getStartOfDay(now), $dueBefore: dueBefore},
+    {...parameters, $today: getLocalDate(now), $dueBefore: dueBefore},
   );
 };
 

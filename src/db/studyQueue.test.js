@@ -44,6 +44,14 @@ describe('due cards', () => {
     expect(await listDueCardIds(database, buildOptions())).toEqual([]);
   });
 
+  test("a card graded on today's date in a timezone to the east is not due", async () => {
+    const [log] = await gradeCards(['zh00001'], getMarchTime(1, 23));
+    await saveRecords(database, {
+      reviewLogs: [{...log, localDate: '2026-03-02'}],
+    });
+    expect(await listDueCardIds(database, buildOptions())).toEqual([]);
+  });
+
   test('a suspended card is not due', async () => {
     await gradeCards(['zh00001'], YESTERDAY_EVENING);
     await updateCardPreference(database, 'zh00001', {suspended: true});
