@@ -1,5 +1,6 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {SAVE_ERROR_MESSAGE} from '../domain/errorMessages';
+import {useServices} from '../services/ServicesContext';
 import {showToast} from '../store/uiStore';
 import {useAccount} from './useAccount';
 import {invalidateLocalQueries} from './useLocalQuery';
@@ -13,6 +14,7 @@ export const useLocalMutation = (
   {shouldSync = true, onSuccess} = {},
 ) => {
   const {database, requestSync} = useAccount();
+  const {crashReporter} = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: variables => writeData(database, variables),
@@ -23,6 +25,9 @@ export const useLocalMutation = (
       }
       onSuccess?.(result, variables);
     },
-    onError: () => showToast(SAVE_ERROR_MESSAGE),
+    onError: error => {
+      crashReporter.recordError(error);
+      showToast(SAVE_ERROR_MESSAGE);
+    },
   });
 };

@@ -16,16 +16,19 @@ import {useUiStore} from '../store/uiStore';
 import {startAccountSync} from '../sync/accountSync';
 
 const openAccount = async (userId, services, queryClient) => {
-  const {accountDatabases, apiClient} = services;
+  const {accountDatabases, apiClient, crashReporter} = services;
   const database = await accountDatabases.openDatabase(userId);
   await queryClient.fetchQuery(createSettingsQuery(database));
   const {requestSync, stopSync} = startAccountSync({
     database,
     apiClient,
+    crashReporter,
     onSettled: () => invalidateLocalQueries(queryClient),
   });
   const closeAccount = async () => {
     const {signOutCode} = useSessionStore.getState();
+    // The theme and a toast, whose action can write to the database, belong to this account.
+    useUiStore.setState(useUiStore.getInitialState());
     await stopSync();
     if (signOutCode === ACCOUNT_DELETED_CODE) {
       await deleteLocalAccountData(services, {userId, database});

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {addNetworkStateListener} from 'expo-network';
-import {AppState} from 'react-native';
 import {getSettings, updateSettings} from '../db/settings';
 import {getDeviceTimezone} from '../domain/dates';
+import {ApiError} from '../services/api/client';
+import {addRetryListener} from '../services/retryTriggers';
 import {useSessionStore} from '../store/sessionStore';
 import {useSyncStore} from '../store/syncStore';
 import {syncDatabase} from './syncDatabase';
@@ -27,7 +27,12 @@ const publishResponse = ({user, cursor, lastSequence}) => {
 };
 
 /** Syncs now, on reconnect and on foreground, until `stopSync`. `onSettled` follows each run. */
-export const startAccountSync = ({database, apiClient, onSettled}) => {
+export const startAccountSync = ({
+  database,
+  apiClient,
+  crashReporter,
+  onSettled,
+}) => {
   const abortController = new AbortController();
   const connection = {
     database,
@@ -46,6 +51,9 @@ export const startAccountSync = ({database, apiClient, onSettled}) => {
       });
     } catch (error) {
       useSyncStore.setState({hasFailed: true});
+      if (!(error instanceof ApiError)) {
+        crashReporter.recordError(error);
+      }
       throw error;
     } finally {
       await onSettled();
@@ -53,20 +61,14 @@ export const startAccountSync = ({database, apiClient, onSettled}) => {
     }
   });
 
-  const subscriptions = [
-    addNetworkStateListener(({isConnected}) => isConnected && requestSync()),
-    AppState.addEventListener(
-      'change',
-      state => state === 'active' && requestSync(),
-    ),
-  ];
+  const subscription = addRetryListener(requestSync);
   useSyncStore.setState(useSyncStore.getInitialState());
   requestSync();
 
   return {
     requestSync,
     stopSync: () => {
-      subscriptions.forEach(subscription => subscription.remove());
+      subscription.remove();
       abortController.abort();
       return stopSync();
     },

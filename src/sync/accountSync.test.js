@@ -2,12 +2,15 @@ import {addNetworkStateListener} from 'expo-network';
 import {AppState} from 'react-native';
 import {createTestDatabase} from '../../test/database';
 import {getSettings} from '../db/settings';
+import {ApiError, OFFLINE_ERROR_CODE} from '../services/api/client';
 import {useSyncStore} from '../store/syncStore';
 import {startAccountSync} from './accountSync';
 import {syncDatabase} from './syncDatabase';
 
 jest.mock('./syncDatabase');
 jest.useFakeTimers();
+
+const crashReporter = {recordError: jest.fn()};
 
 let database;
 let stopSync;
@@ -16,7 +19,11 @@ const waitUntilIdle = () => jest.advanceTimersByTimeAsync(0);
 
 beforeEach(async () => {
   database = await createTestDatabase();
-  ({stopSync} = startAccountSync({database, onSettled: jest.fn()}));
+  ({stopSync} = startAccountSync({
+    database,
+    crashReporter,
+    onSettled: jest.fn(),
+  }));
   await waitUntilIdle();
 });
 
@@ -55,6 +62,16 @@ test('a failed sync is published', async () => {
     hasFailed: true,
     isSyncing: false,
   });
+});
+
+test.each([
+  [new Error('database or disk is full'), 1],
+  [new ApiError(OFFLINE_ERROR_CODE, 'timeout'), 0],
+])('after "%s", the crash report count is %i', async (error, expectedCount) => {
+  syncDatabase.mockRejectedValueOnce(error);
+  AppState.addEventListener.mock.lastCall[1]('active');
+  await waitUntilIdle();
+  expect(crashReporter.recordError).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('stopSync aborts requests and removes both listeners', async () => {

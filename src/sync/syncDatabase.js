@@ -53,11 +53,12 @@ const exchangeAllBatches = async (
   connection,
   {batchSize = DEFAULT_BATCH_SIZE, onResponse} = {},
 ) => {
-  const {database} = connection;
+  const {database, storage} = connection;
   let state = await loadQueueState(connection);
   if (state.rejected.length > 0) {
     await requeueRecords(database, state.rejected);
     state = {...state, rejected: []};
+    await saveQueueState(storage, state);
   }
   let batch = await readPendingBatch(
     database,

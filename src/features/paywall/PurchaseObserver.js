@@ -1,6 +1,5 @@
-import {addNetworkStateListener} from 'expo-network';
 import {useEffect, useEffectEvent} from 'react';
-import {AppState} from 'react-native';
+import {addRetryListener} from '../../services/retryTriggers';
 import {useServices} from '../../services/ServicesContext';
 import {useCompletePurchase} from './useSubscription';
 
@@ -22,13 +21,7 @@ const PurchaseObserver = () => {
       );
     const listeners = [
       billing.onChange(purchase => completePurchases([purchase])),
-      addNetworkStateListener(
-        ({isConnected}) => isConnected && completeUnfinishedPurchases(),
-      ),
-      AppState.addEventListener(
-        'change',
-        state => state === 'active' && completeUnfinishedPurchases(),
-      ),
+      addRetryListener(completeUnfinishedPurchases),
     ];
     completeUnfinishedPurchases();
     return () => listeners.forEach(listener => listener.remove());
