@@ -54,10 +54,6 @@ const OnboardingScreen = ({navigation, route}) => {
           />
         ) : (
           <>
-            <Button
-              label={strings.next}
-              onPress={() => setStepIndex(stepIndex + 1)}
-            />
             {lang && (
               <Button
                 variant="text"
@@ -65,6 +61,10 @@ const OnboardingScreen = ({navigation, route}) => {
                 onPress={openLevelCheck}
               />
             )}
+            <Button
+              label={strings.next}
+              onPress={() => setStepIndex(stepIndex + 1)}
+            />
           </>
         )
       }>
