@@ -45,6 +45,7 @@ export default defineConfig({
       testMatch: '**/screenshots/*.spec.js',
       timeout: 600000,
     },
+    {name: 'bench', testDir: 'bench', timeout: 1800000},
   ],
   webServer: [
     createServerConfig('python -m dev.e2e_server', `${API_URL}/health`),

@@ -4,7 +4,7 @@ import path from 'node:path';
 import {Database} from 'node-sqlite3-wasm';
 import {prepareDatabase} from '../src/db/prepareDatabase';
 
-const DICTIONARY_PATH = path.resolve(
+export const DICTIONARY_PATH = path.resolve(
   __dirname,
   '../assets/generated/dictionary.db',
 );

@@ -1,63 +1,107 @@
 import {randomUUID} from 'node:crypto';
 import {updateDailyTotals} from '../src/db/dailyTotals';
+import {writeRecords} from '../src/db/records';
 import {runTransaction} from '../src/db/transactions';
 import {getCardSource} from '../src/domain/cardIds';
 import {getLocalDate, MS_PER_DAY} from '../src/domain/dates';
 import {gradeCard, GRADES, NEW_CARD_SCHEDULE} from '../src/domain/scheduling';
-import {saveRecords} from './records';
+import {createSeededRandom} from './games';
+import {buildGroup, buildGroupWord, buildWord, saveRecords} from './records';
 
-const LOGS_PER_DAY = 100;
-// One log in this many is a lapse. A prime, so that lapses spread over all cards.
-const LAPSE_PERIOD = 11;
-const DUE_CARD_COUNT = 100;
+const NEW_CARDS_PER_DAY = 20;
+const LAPSE_RATE = 0.1;
+const OWN_WORD_SHARE = 0.1;
+const GROUP_SIZE = 50;
 
-/**
- * Fills `database` with `logCount` logs, LOGS_PER_DAY on each day up to yesterday, that cycle over
- * `cardCount` cards. At any size, about DUE_CARD_COUNT cards fall due on each day from today.
- */
-export const seedStudyHistory = async (
-  database,
-  {cardCount, logCount, now = Date.now()},
-) => {
+const seedOwnWords = async (database, wordCount) => {
   const rows = await database.getAllAsync(
-    'SELECT id FROM dictionary.entries ORDER BY substr(id, 3) LIMIT ?',
-    [cardCount],
+    `SELECT headword || '们' AS headword, meaningMn, rowid AS createdAt
+     FROM dictionary.entries WHERE lang = 'zh' LIMIT ?`,
+    [wordCount],
   );
-  const cards = rows.map(({id}) => ({
+  const words = rows.map(buildWord);
+  for (let offset = 0; offset < wordCount; offset += GROUP_SIZE) {
+    const group = buildGroup({name: `Бүлэг ${offset / GROUP_SIZE + 1}`});
+    const members = words.slice(offset, offset + GROUP_SIZE);
+    await saveRecords(database, {
+      groups: [group],
+      words: members,
+      groupWords: members.map(word => buildGroupWord(group.id, word.id)),
+    });
+  }
+  return words.map(word => word.id);
+};
+
+/** Reviews each card on its due day, for whole days. Times count from 0, the first day. */
+const simulateReviews = (cardIds, minLogCount) => {
+  const random = createSeededRandom(1);
+  const cards = cardIds.map((id, index) => ({
     id,
     ...getCardSource(id),
     ...NEW_CARD_SCHEDULE,
+    dueAt: Math.floor(index / NEW_CARDS_PER_DAY) * MS_PER_DAY,
   }));
-  const dayCount = logCount / LOGS_PER_DAY;
-  const localDates = [];
-  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
-    const reviewedAt = now - (dayCount - dayIndex) * MS_PER_DAY;
-    const localDate = getLocalDate(reviewedAt);
-    const reviewLogs = Array.from({length: LOGS_PER_DAY}, (_, index) => {
-      const logIndex = dayIndex * LOGS_PER_DAY + index;
-      const cardIndex = logIndex % cards.length;
-      const card = cards[cardIndex];
-      const grade = logIndex % LAPSE_PERIOD === 0 ? GRADES.again : GRADES.good;
-      cards[cardIndex] = gradeCard(card, grade, reviewedAt);
-      return {
-        id: randomUUID(),
-        cardId: card.id,
-        grade,
-        reviewedAt,
-        localDate,
-        prevInterval: card.intervalDays,
-        newInterval: cards[cardIndex].intervalDays,
-      };
-    });
-    await saveRecords(database, {reviewLogs});
-    localDates.push(localDate);
+  const logsByDay = [];
+  let logCount = 0;
+  while (logCount < minLogCount || cards.at(-1).state === 'new') {
+    const time = logsByDay.length * MS_PER_DAY;
+    const logs = cards
+      .filter(card => card.dueAt === time)
+      .map(card => {
+        const grade = random() < LAPSE_RATE ? GRADES.again : GRADES.good;
+        const prevInterval = card.intervalDays;
+        Object.assign(card, gradeCard(card, grade, time));
+        return {
+          id: randomUUID(),
+          cardId: card.id,
+          grade,
+          prevInterval,
+          newInterval: card.intervalDays,
+        };
+      });
+    logsByDay.push(logs);
+    logCount += logs.length;
   }
-  await saveRecords(database, {
-    cards: cards.map((card, index) => ({
-      ...card,
-      dueAt: now + Math.floor(index / DUE_CARD_COUNT) * MS_PER_DAY,
-    })),
+  return {cards, logsByDay};
+};
+
+/**
+ * Fills `database` with `cardCount` cards and at least `minLogCount` logs, from daily study that
+ * ended yesterday. The cards are grouped own words, then entries from level 1 upwards.
+ */
+export const seedStudyHistory = async (database, {cardCount, minLogCount}) => {
+  const wordIds = await seedOwnWords(database, cardCount * OWN_WORD_SHARE);
+  const rows = await database.getAllAsync(
+    `SELECT entryId FROM dictionary.levelEntries WHERE syllabus != 'hskV2'
+     ORDER BY level, entryId LIMIT ?`,
+    [cardCount - wordIds.length],
+  );
+  const {cards, logsByDay} = simulateReviews(
+    [...wordIds, ...rows.map(row => row.entryId)],
+    minLogCount,
+  );
+  const startTime = Date.now() - logsByDay.length * MS_PER_DAY;
+  await runTransaction(database, async () => {
+    const localDates = [];
+    for (const [dayIndex, logs] of logsByDay.entries()) {
+      const reviewedAt = startTime + dayIndex * MS_PER_DAY;
+      const localDate = getLocalDate(reviewedAt);
+      await writeRecords(
+        database,
+        'reviewLogs',
+        logs.map(log => ({...log, reviewedAt, localDate})),
+      );
+      localDates.push(localDate);
+    }
+    await writeRecords(
+      database,
+      'cards',
+      cards.map(card => ({
+        ...card,
+        dueAt: startTime + card.dueAt,
+        lastReviewedAt: startTime + card.lastReviewedAt,
+      })),
+    );
+    await updateDailyTotals(database, localDates);
   });
-  await runTransaction(database, () => updateDailyTotals(database, localDates));
-  return cards.map(card => card.id);
 };
