@@ -3,7 +3,7 @@ import {getSelectedLevel} from '../domain/levels';
 import {getDailyTotals, getStreak, listDailyTotals} from './dailyTotals';
 import {getLevelProgress} from './levelProgress';
 import {getSettings} from './settings';
-import {countDueCards, hasBacklog, listNewCardIds} from './studyQueue';
+import {countDueCards, countNewCards, hasBacklog} from './studyQueue';
 
 export const countCardsDueTomorrow = async (database, now) =>
   countDueCards(database, {
@@ -15,13 +15,13 @@ export const getHomeSummary = async (database, now) => {
   const settings = await getSettings(database);
   const today = getLocalDate(now);
   const weekDates = listWeekDates(today);
-  const [streak, todayTotals, weekTotals, dueCount, newCardIds, levels] =
+  const [streak, todayTotals, weekTotals, dueCount, newCount, levels] =
     await Promise.all([
       getStreak(database, today),
       getDailyTotals(database, today),
       listDailyTotals(database, weekDates[0], today),
       countDueCards(database, {settings, now}),
-      listNewCardIds(database, {settings, now}),
+      countNewCards(database, {settings, now}),
       Promise.all(
         settings.targets.map(lang =>
           getLevelProgress(database, {
@@ -37,7 +37,7 @@ export const getHomeSummary = async (database, now) => {
     todayXp: todayTotals.xp,
     dueCount,
     hasBacklog: await hasBacklog(database, {settings, now}),
-    newCount: newCardIds.length,
+    newCount,
     week: weekDates.map(localDate => ({
       localDate,
       isToday: localDate === today,

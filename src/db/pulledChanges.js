@@ -5,8 +5,9 @@ import {RECORD_TYPE_NAMES} from './recordTypes';
 import {replayCards} from './reviews';
 import {runTransaction} from './transactions';
 
-// Bounds memory, and the time for which a grade can wait behind the transaction.
-const REPLAY_CHUNK_SIZE = 200;
+// These bound memory, and the time for which a grade can wait behind a transaction.
+const CARD_CHUNK_SIZE = 200;
+const DATE_CHUNK_SIZE = 20;
 
 const insertStaleKeys = (database, table, keys) =>
   database.runAsync(
@@ -35,32 +36,40 @@ export const storePulledPage = (database, changes, clockOffsetMs) =>
     ]);
   });
 
-const replayStaleCardChunk = database =>
-  runTransaction(database, async () => {
+/** Empties `table`. Each transaction passes one chunk of its keys to `recomputeKeys`. */
+const processStaleKeys = async (
+  database,
+  {table, column, chunkSize, recomputeKeys},
+) => {
+  const processChunk = async () => {
     const rows = await database.getAllAsync(
-      'DELETE FROM staleCards WHERE id IN (SELECT id FROM staleCards LIMIT ?) RETURNING id',
-      [REPLAY_CHUNK_SIZE],
+      `DELETE FROM ${table} WHERE ${column} IN (SELECT * FROM ${table} LIMIT ?) RETURNING *`,
+      [chunkSize],
     );
-    await replayCards(
+    await recomputeKeys(
       database,
-      rows.map(row => row.id),
+      rows.map(row => row[column]),
     );
     return rows.length;
-  });
+  };
+  let keyCount;
+  do {
+    keyCount = await runTransaction(database, processChunk);
+  } while (keyCount === chunkSize);
+};
 
 /** Call when a pull is complete: before that, a card's logs can be partial. */
 export const recomputeStaleData = async database => {
-  let replayedCount;
-  do {
-    replayedCount = await replayStaleCardChunk(database);
-  } while (replayedCount === REPLAY_CHUNK_SIZE);
-  await runTransaction(database, async () => {
-    const rows = await database.getAllAsync(
-      'DELETE FROM staleDates RETURNING localDate',
-    );
-    await updateDailyTotals(
-      database,
-      rows.map(row => row.localDate),
-    );
+  await processStaleKeys(database, {
+    table: 'staleCards',
+    column: 'id',
+    chunkSize: CARD_CHUNK_SIZE,
+    recomputeKeys: replayCards,
+  });
+  await processStaleKeys(database, {
+    table: 'staleDates',
+    column: 'localDate',
+    chunkSize: DATE_CHUNK_SIZE,
+    recomputeKeys: updateDailyTotals,
   });
 };

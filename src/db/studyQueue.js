@@ -110,20 +110,17 @@ export const buildBacklogRound = async (database, options) => {
 };
 
 /** Lists unstarted own and saved words, oldest first; with `groupId`, only that group's. */
-export const listNewSavedCardIds = async (
-  database,
-  {groupId = null, limit},
-) => {
+export const listNewSavedCardIds = async (database, {groupId, limit}) => {
+  const savedWords = groupId
+    ? `SELECT cardId, links.createdAt FROM ${LIVE_LINKS} AND groupId = ?`
+    : `SELECT cardId, links.createdAt FROM ${LIVE_LINKS} AND entryId IS NOT NULL
+       UNION ALL SELECT id, createdAt FROM words WHERE NOT deleted`;
   const rows = await database.getAllAsync(
-    `SELECT cardId FROM (
-       SELECT id AS cardId, createdAt FROM words WHERE NOT deleted AND $groupId IS NULL
-       UNION ALL
-       SELECT cardId, links.createdAt FROM ${LIVE_LINKS} AND ($groupId IS NULL OR groupId = $groupId)
-     ) AS saved
+    `SELECT cardId FROM (${savedWords}) AS saved
      WHERE ${matchUnstarted('saved.cardId')} AND ${matchActive('saved.cardId')}
        AND (${matchEntry('saved.cardId')} OR ${matchOwnWord('saved.cardId')})
-     GROUP BY cardId ORDER BY min(createdAt), cardId LIMIT $limit`,
-    {$groupId: groupId, $limit: limit},
+     GROUP BY cardId ORDER BY min(createdAt), cardId LIMIT ?`,
+    groupId ? [groupId, limit] : [limit],
   );
   return rows.map(row => row.cardId);
 };
@@ -192,6 +189,17 @@ export const listNewCardIds = async (database, {settings, deck, now}) => {
   return [
     ...new Set([...savedCardIds, ...interleaveLists(cardIdsByLanguage)]),
   ].slice(0, limit);
+};
+
+/** Counts the new cards of all decks that the daily goal still allows. */
+export const countNewCards = async (database, {settings, now}) => {
+  // The last level is started last, so it usually fills the goal without a pass over every card.
+  const deck = {lang: settings.targets[0], level: LEVELS.length};
+  const cardIds = await listNewCardIds(database, {settings, deck, now});
+  const {newCardCount} = await getDailyTotals(database, getLocalDate(now));
+  return newCardCount + cardIds.length >= settings.dailyGoal
+    ? cardIds.length
+    : (await listNewCardIds(database, {settings, now})).length;
 };
 
 /** Lists the card ids of a review session: due cards, then new ones. */

@@ -10,7 +10,12 @@ import {GRADES} from '../domain/scheduling';
 import {DEFAULT_SETTINGS} from '../domain/settings';
 import {updateCardPreference} from './cardPreferences';
 import {recordGrade} from './reviews';
-import {buildStudyQueue, listDueCardIds, listNewCardIds} from './studyQueue';
+import {
+  buildStudyQueue,
+  countNewCards,
+  listDueCardIds,
+  listNewCardIds,
+} from './studyQueue';
 
 const YESTERDAY_EVENING = getMarchTime(1, 18);
 const THIS_MORNING = getMarchTime(2, 9);
@@ -148,4 +153,22 @@ test("a group's queue holds only its words, due ones first", async () => {
   expect(
     await buildStudyQueue(database, buildOptions({}, {groupId: group.id})),
   ).toEqual(['zh00006', 'zh00005']);
+});
+
+describe('count of new cards', () => {
+  test('is what remains of the daily goal', async () => {
+    await gradeCards(['zh00001', 'zh00002'], THIS_MORNING);
+    expect(await countNewCards(database, buildOptions())).toBe(8);
+  });
+
+  test('includes own words when the last level is nearly finished', async () => {
+    const entryIds = await listLevelEntryIds(database, 'hskV3', 6);
+    await saveRecords(database, {
+      words: [buildWord()],
+      cardPreferences: entryIds
+        .slice(2)
+        .map(id => ({id, suspended: false, known: true})),
+    });
+    expect(await countNewCards(database, buildOptions({zhLevel: 6}))).toBe(3);
+  });
 });
