@@ -63,3 +63,15 @@ export const listLevelEntryIds = async (database, syllabus, level) => {
   );
   return rows.map(row => row.entryId);
 };
+
+/** Maps each table of an account's database to its rows. */
+export const readAllTables = async database => {
+  const tables = await database.getAllAsync(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+  );
+  const rowsByTable = {};
+  for (const {name} of tables) {
+    rowsByTable[name] = await database.getAllAsync(`SELECT * FROM ${name}`);
+  }
+  return rowsByTable;
+};
