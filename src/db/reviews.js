@@ -14,10 +14,7 @@ const createCard = cardId => ({
   ...NEW_CARD_SCHEDULE,
 });
 
-/**
- * Rewrites each card whose schedule differs from its logs, unless its word is deleted. The caller
- * holds a transaction.
- */
+/** Rewrites each card whose schedule differs from its logs. The caller holds a transaction. */
 export const replayCards = async (database, cardIds) => {
   if (cardIds.length === 0) {
     return;
@@ -29,8 +26,7 @@ export const replayCards = async (database, cardIds) => {
          json_object('id', id, 'grade', grade, 'reviewedAt', reviewedAt, 'localDate', localDate))
        FROM reviewLogs WHERE cardId = ids.value AND NOT deleted
      ) AS logs
-     FROM json_each(?) AS ids
-     WHERE NOT EXISTS (SELECT 1 FROM words WHERE words.id = ids.value AND deleted)`,
+     FROM json_each(?) AS ids`,
     [JSON.stringify(cardIds)],
   );
   const changedCards = histories.flatMap(({cardId, logs}) => {
