@@ -5,17 +5,17 @@ from sqlalchemy import ARRAY, ColumnElement, Engine, Table, any_, func, literal
 from sqlmodel import Session, SQLModel, create_engine, select
 
 POOL_SIZE = 20
+CONNECT_TIMEOUT_SECONDS = 5
+ENGINE_OPTIONS: dict[str, Any] = {
+    "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    "pool_pre_ping": True,
+    # Statement parameters hold e-mail addresses, which must stay out of logged errors.
+    "hide_parameters": True,
+}
 
 
 def create_database_engine(database_url: str) -> Engine:
-    return create_engine(
-        database_url,
-        pool_size=POOL_SIZE,
-        max_overflow=0,
-        pool_pre_ping=True,
-        # Statement parameters hold e-mail addresses, which must stay out of logged errors.
-        hide_parameters=True,
-    )
+    return create_engine(database_url, pool_size=POOL_SIZE, max_overflow=0, **ENGINE_OPTIONS)
 
 
 def create_session(engine: Engine) -> Session:

@@ -6,7 +6,9 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import ForeignKeyViolation
+from sqlalchemy.exc import IntegrityError, OperationalError, SQLAlchemyError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -37,6 +39,17 @@ def get_error_code(error: HTTPException) -> str:
 def create_error_response(error: HTTPException) -> JSONResponse:
     code = get_error_code(error)
     return JSONResponse({"code": code, "message": error.detail}, error.status_code, error.headers)
+
+
+def convert_database_error(error: SQLAlchemyError) -> ApiError:
+    """Map an outage to 503 and a lost race with a deletion to 409. Raise any other `error`."""
+    match error:
+        case OperationalError():
+            logger.error("database operation failed: %s", error.orig)
+            return ApiError(503, "database_unavailable", "database is unavailable")
+        case StaleDataError() | IntegrityError(orig=ForeignKeyViolation()):
+            return ApiError(409, "concurrent_deletion", "a row was deleted during the request")
+    raise error
 
 
 class OversizedRequestMiddleware:
@@ -74,9 +87,6 @@ def register_error_handlers(app: FastAPI) -> None:
         message = f"{location!a}: {first_error['msg']}"
         return create_error_response(ApiError(422, "invalid_request", message))
 
-    @app.exception_handler(OperationalError)
-    async def handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:
-        logger.error("database operation failed: %s", error.orig)
-        return create_error_response(
-            ApiError(503, "database_unavailable", "database is unavailable")
-        )
+    @app.exception_handler(SQLAlchemyError)
+    async def handle_database_error(_request: Request, error: SQLAlchemyError) -> JSONResponse:
+        return create_error_response(convert_database_error(error))

@@ -5,13 +5,20 @@ from email.utils import formatdate, make_msgid, parseaddr
 
 import aiosmtplib
 
+from app.concurrency import ConcurrencyLimit
 from app.errors import ApiError
 from app.settings import Settings
 
 # Below the app's 10 s request timeout, so that the app receives the error code.
 SMTP_TIMEOUT_SECONDS = 8
+MAIL_CONCURRENCY_LIMIT = ConcurrencyLimit("mail", 5)
 
 logger = logging.getLogger(__name__)
+
+
+class MailUnavailableError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(503, "mail_unavailable", "mail server is unavailable")
 
 
 class SmtpMailer:
@@ -30,12 +37,13 @@ class SmtpMailer:
         message.set_content(body)
         try:
             asyncio.run(asyncio.wait_for(self._deliver_message(message), SMTP_TIMEOUT_SECONDS))
-        except aiosmtplib.SMTPRecipientsRefused:
+        # SMTPNotSupported is for a non-ASCII address and a server without SMTPUTF8.
+        except (aiosmtplib.SMTPRecipientsRefused, aiosmtplib.SMTPNotSupported):
             raise ApiError(400, "email_refused", "mail server refused the recipient") from None
         except (aiosmtplib.SMTPException, OSError) as error:
             # The exception text can hold the recipient's address.
             logger.error("SMTP delivery failed: %s", type(error).__name__)
-            raise ApiError(503, "mail_unavailable", "mail server is unavailable") from None
+            raise MailUnavailableError from None
 
     async def _deliver_message(self, message: EmailMessage) -> None:
         settings = self._settings

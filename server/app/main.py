@@ -6,6 +6,7 @@ from starlette.middleware.gzip import GZipMiddleware
 from app.admin.main import create_admin_app
 from app.database import POOL_SIZE, create_database_engine
 from app.errors import OversizedRequestMiddleware, register_error_handlers
+from app.log_redaction import configure_log_redaction
 from app.routers import api_router
 from app.services import Services
 from app.settings import Settings
@@ -26,10 +27,12 @@ def create_api() -> FastAPI:
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
+    configure_log_redaction()
     app = create_api()
     app.mount("/admin", create_admin_app(app.state))
     app.state.settings = settings
     app.state.services = services
     app.state.engine = create_database_engine(settings.database_url)
     app.state.connection_semaphore = anyio.Semaphore(POOL_SIZE)
+    app.state.route_semaphores = {}
     return app

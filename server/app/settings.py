@@ -13,7 +13,7 @@ from app.subscriptions.settings import AppStoreSettings, GooglePlaySettings
 class DatabaseSettings(BaseSettings):
     """The settings that migrations and operator commands need."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str
 

@@ -2,12 +2,9 @@
 
 from uuid import uuid5
 
-from celery import Celery
-from sqlalchemy import Engine
 from sqlmodel import Session, col, select
 
 from app.clock import get_current_time, to_epoch_ms
-from app.database import create_session
 from app.friends.models import PENDING, Friendship
 from app.friends.service import accept_request
 from app.leagues.rules import LEAGUE_TIMEZONE
@@ -66,12 +63,3 @@ def accept_sample_requests(session: Session) -> None:
     ).all()
     for recipient_id, sender_id in requests:
         accept_request(session, recipient_id, sender_id)
-
-
-def register_sample_user_tasks(worker: Celery, engine: Engine) -> None:
-    @worker.task(name="answer_sample_requests", shared=False)
-    def answer_sample_requests() -> None:
-        with create_session(engine) as session:
-            accept_sample_requests(session)
-
-    worker.add_periodic_task(ACCEPT_INTERVAL_SECONDS, answer_sample_requests.s())

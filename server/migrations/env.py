@@ -14,6 +14,11 @@ for models_path in SERVER_DIRECTORY.glob("app/*/models.py"):
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
 
 with create_engine(database_url, poolclass=NullPool).connect() as connection:
-    context.configure(connection=connection, target_metadata=SQLModel.metadata)
+    context.configure(
+        connection=connection,
+        target_metadata=SQLModel.metadata,
+        # Celery's database broker creates its own tables, which autogenerate would drop.
+        include_name=lambda name, _type, _parents: not str(name).startswith("kombu_"),
+    )
     with context.begin_transaction():
         context.run_migrations()

@@ -16,15 +16,21 @@ def get_error(response):
 
 
 @contextmanager
-def serve_routers(*routers):
-    """Serve `routers` on a free port, and yield the base URL."""
-    app = FastAPI()
-    for router in routers:
-        app.include_router(router)
+def serve_app(app):
+    """Serve `app` on a free port, and yield the base URL."""
     server = uvicorn.Server(uvicorn.Config(app, log_config=None))
     with socket.create_server(("127.0.0.1", 0)) as listener:
         thread = Thread(target=server.run, args=([listener],))
         thread.start()
-        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        thread.join()
+        try:
+            yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+        finally:
+            server.should_exit = True
+            thread.join()
+
+
+def serve_routers(*routers):
+    app = FastAPI()
+    for router in routers:
+        app.include_router(router)
+    return serve_app(app)

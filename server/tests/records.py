@@ -35,6 +35,39 @@ def build_word(**overrides):
     return build_record(defaults, overrides)
 
 
+def build_group_word(**overrides):
+    group_id = str(uuid4())
+    defaults = {
+        "id": f"{group_id}:zh00001",
+        "groupId": group_id,
+        "wordId": None,
+        "entryId": "zh00001",
+        "createdAt": 1000,
+    }
+    return build_record(defaults, overrides)
+
+
+def build_card(**overrides):
+    defaults = {
+        "id": "zh00001",
+        "wordId": None,
+        "entryId": "zh00001",
+        "state": "learning",
+        "ease": 2.5,
+        "intervalDays": 1,
+        "reps": 1,
+        "lapses": 0,
+        "dueAt": get_noon_ms("2026-03-03"),
+        "lastReviewedAt": get_noon_ms("2026-03-02"),
+    }
+    return build_record(defaults, overrides)
+
+
+def build_card_preference(**overrides):
+    defaults = {"id": "zh00001", "suspended": True, "known": False, "meaningMn": "учрах"}
+    return build_record(defaults, overrides)
+
+
 def build_review_log(local_date="2026-03-02", **overrides):
     defaults = {
         "cardId": "zh00001",
@@ -75,6 +108,22 @@ def build_writing_attempt(local_date="2026-03-02", **overrides):
 def build_entry_report(**overrides):
     defaults = {"entryId": "zh00001", "reason": "meaning", "comment": "", "createdAt": 1000}
     return build_record(defaults, overrides)
+
+
+def build_changes():
+    """Build one record of every type."""
+    return {
+        "settings": [build_setting("timezone", "Asia/Ulaanbaatar")],
+        "words": [build_word()],
+        "groups": [build_group()],
+        "groupWords": [build_group_word()],
+        "cards": [build_card()],
+        "cardPreferences": [build_card_preference()],
+        "reviewLogs": [build_review_log()],
+        "gameResults": [build_game_result()],
+        "writingAttempts": [build_writing_attempt()],
+        "entryReports": [build_entry_report()],
+    }
 
 
 def sync_records(client, cursor=0, **changes):

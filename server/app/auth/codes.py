@@ -5,13 +5,13 @@ from datetime import timedelta
 
 from passlib.hash import pbkdf2_sha256
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, delete
+from sqlmodel import Session
 
 from app.auth.models import SignInCode
 from app.clock import get_current_time
 from app.errors import ApiError
-from app.mail import SmtpMailer
-from app.rate_limits.service import RateLimit, enforce_rate_limit
+from app.mail import MailUnavailableError, SmtpMailer
+from app.rate_limits.service import RateLimit, decrement_request_count, enforce_rate_limit
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
@@ -33,11 +33,19 @@ MAIL_BODY = """Сайн байна уу!
 
 
 def send_code(session: Session, mailer: SmtpMailer, email: str, client_address: str) -> None:
-    """Mail a new code to `email`, replacing any earlier one."""
+    """Mail a new code to `email`. It replaces an earlier one only once it is sent."""
     enforce_rate_limit(session, CLIENT_SEND_LIMIT, client_address)
     enforce_rate_limit(session, ADDRESS_SEND_LIMIT, email)
     enforce_rate_limit(session, ADDRESS_DAILY_SEND_LIMIT, email)
     code = f"{secrets.randbelow(1_000_000):06d}"
+    body = MAIL_BODY.format(code=code, minutes=CODE_LIFETIME_MINUTES)
+    try:
+        mailer.send_message(email, MAIL_SUBJECT.format(code=code), body)
+    except MailUnavailableError:
+        # Retries during an outage must not lock the address out after it.
+        for limit in (ADDRESS_SEND_LIMIT, ADDRESS_DAILY_SEND_LIMIT):
+            decrement_request_count(session, limit, email)
+        raise
     values = {
         "code_hash": pbkdf2_sha256.hash(code),
         "attempt_count": 0,
@@ -49,8 +57,6 @@ def send_code(session: Session, mailer: SmtpMailer, email: str, client_address: 
         .on_conflict_do_update(index_elements=["email"], set_=values)
     )
     session.commit()
-    body = MAIL_BODY.format(code=code, minutes=CODE_LIFETIME_MINUTES)
-    mailer.send_message(email, MAIL_SUBJECT.format(code=code), body)
 
 
 def consume_code(session: Session, email: str, code: str, client_address: str) -> None:
@@ -66,9 +72,4 @@ def consume_code(session: Session, email: str, code: str, client_address: str) -
         session.commit()
         raise ApiError(400, "code_incorrect", "code does not match")
     session.delete(stored_code)
-    session.commit()
-
-
-def delete_expired_codes(session: Session) -> None:
-    session.exec(delete(SignInCode).where(col(SignInCode.expires_at) <= get_current_time()))
     session.commit()

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlmodel import Session, and_, col, delete, select
+from sqlmodel import Session, and_, select
 
 from app.auth.models import AuthSession
 from app.auth.schemas import SignInResponse
@@ -84,8 +84,3 @@ def renew_token(session: Session, settings: Settings, auth_session: AuthSession)
     auth_session.expires_at = expires_at
     session.commit()
     return encode_token(settings, auth_session)
-
-
-def delete_expired_sessions(session: Session) -> None:
-    session.exec(delete(AuthSession).where(col(AuthSession.expires_at) <= get_current_time()))
-    session.commit()

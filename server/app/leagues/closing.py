@@ -15,6 +15,7 @@ from app.leagues.models import RANKING_ORDER, LeagueGroup, LeagueMember
 from app.leagues.rules import calculate_next_tier, get_week_start
 from app.live.notifications import notify_users
 from app.users.models import User
+from app.users.service import lock_users
 
 
 def list_ranked_members(session: Session, group_id: UUID) -> Sequence[LeagueMember]:
@@ -50,18 +51,12 @@ def store_results(session: Session, group_id: UUID, locked_users: Collection[Use
 
 
 def close_group(session: Session, group_id: UUID) -> None:
-    users = session.exec(
-        select(User)
-        .join(LeagueMember)
-        .where(LeagueMember.group_id == group_id)
-        .order_by(col(User.id))
-        .with_for_update(of=User, key_share=True)
-        .execution_options(populate_existing=True)
-    ).all()
+    user_ids = [member.user_id for member in list_ranked_members(session, group_id)]
+    users = lock_users(session, user_ids)
     session.get_one(LeagueGroup, group_id).is_closed = True
     store_results(session, group_id, users)
-    notify_users(session, "league", [user.id for user in users])
-    notify_users(session, "friends", [user.id for user in users])
+    notify_users(session, "league", user_ids)
+    notify_users(session, "friends", user_ids)
     session.commit()
 
 

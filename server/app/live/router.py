@@ -8,6 +8,7 @@ from uuid import UUID
 import anyio
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, WebSocketException, status
 from fastapi.concurrency import run_in_threadpool
+from sqlalchemy.exc import OperationalError
 from starlette.datastructures import State
 
 from app.auth.sessions import authenticate_token
@@ -50,6 +51,8 @@ async def authenticate_socket(websocket: WebSocket) -> UUID:
             return await run_in_threadpool(get_token_user_id, websocket.app.state, token)
     except (ApiError, TimeoutError):
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "invalid_token") from None
+    except OperationalError:
+        raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "database_unavailable") from None
 
 
 async def send_topics(websocket: WebSocket, subscription: Subscription) -> None:

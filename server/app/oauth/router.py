@@ -1,5 +1,5 @@
 from datetime import timedelta
-from typing import Annotated
+from typing import Annotated, Any
 from urllib.parse import urlencode
 
 from fastapi import APIRouter, Depends, Form, Path, Query
@@ -7,6 +7,7 @@ from fastapi.responses import RedirectResponse
 
 from app.auth.schemas import SignInResponse
 from app.auth.sessions import start_session
+from app.concurrency import ConcurrencyLimit
 from app.dependencies import ClientAddress, ServicesDep, SessionDep, SettingsDep
 from app.errors import ApiError
 from app.oauth.provider import OAuthProvider
@@ -22,6 +23,11 @@ from app.oauth.service import complete_request, consume_request, create_request,
 from app.rate_limits.service import RateLimit, enforce_rate_limit
 
 CLIENT_START_LIMIT = RateLimit("oauth_start_per_client", 1000, timedelta(hours=1))
+CALLBACK_OPTIONS: dict[str, Any] = {
+    "status_code": 303,
+    "response_class": RedirectResponse,
+    "dependencies": [Depends(ConcurrencyLimit("oauth_callback", 4))],
+}
 
 router = APIRouter(prefix="/auth/oauth", tags=["auth"])
 
@@ -65,7 +71,7 @@ def start_oauth_sign_in(
     )
 
 
-@router.get("/{providerId}/callback", status_code=303, response_class=RedirectResponse)
+@router.get("/{providerId}/callback", **CALLBACK_OPTIONS)
 def receive_oauth_callback(
     callback: Annotated[OAuthCallback, Query()],
     provider_id: ProviderId,
@@ -81,7 +87,7 @@ def receive_oauth_callback(
     return f"{request.redirect_url}?{urlencode(parameters)}"
 
 
-@router.post("/{providerId}/callback", status_code=303, response_class=RedirectResponse)
+@router.post("/{providerId}/callback", **CALLBACK_OPTIONS)
 def receive_oauth_form_callback(
     callback: Annotated[OAuthCallback, Form()],
     provider_id: ProviderId,

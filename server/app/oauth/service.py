@@ -1,4 +1,3 @@
-import hashlib
 import logging
 import secrets
 from datetime import timedelta
@@ -7,6 +6,7 @@ from sqlmodel import Session, col, delete
 
 from app.clock import get_current_time
 from app.errors import ApiError
+from app.hashing import hash_text
 from app.oauth.identities import link_identity
 from app.oauth.models import OAuthCode, OAuthRequest
 from app.oauth.provider import PROVIDER_FAILURES, OAuthProvider
@@ -21,10 +21,6 @@ CANCELLATION_ERRORS = ("access_denied", "user_cancelled_authorize")
 logger = logging.getLogger(__name__)
 
 
-def hash_secret(secret: str) -> str:
-    return hashlib.sha256(secret.encode()).hexdigest()
-
-
 def create_request(
     session: Session, provider_id: str, redirect_url: str
 ) -> tuple[OAuthRequest, str]:
@@ -36,7 +32,7 @@ def create_request(
         nonce=secrets.token_urlsafe(),
         code_verifier=secrets.token_urlsafe(48),
         redirect_url=redirect_url,
-        app_verifier_hash=hash_secret(app_verifier),
+        app_verifier_hash=hash_text(app_verifier),
         expires_at=get_current_time() + REQUEST_LIFETIME,
     )
     session.add(request)
@@ -72,7 +68,7 @@ def complete_request(
     code = secrets.token_urlsafe()
     session.add(
         OAuthCode(
-            code_hash=hash_secret(code),
+            code_hash=hash_text(code),
             app_verifier_hash=request.app_verifier_hash,
             user_id=link_identity(session, request.provider, identity),
             expires_at=get_current_time() + CODE_LIFETIME,
@@ -86,8 +82,8 @@ def redeem_code(session: Session, code: str, app_verifier: str) -> User:
     user_id = session.scalar(
         delete(OAuthCode)
         .where(
-            col(OAuthCode.code_hash) == hash_secret(code),
-            col(OAuthCode.app_verifier_hash) == hash_secret(app_verifier),
+            col(OAuthCode.code_hash) == hash_text(code),
+            col(OAuthCode.app_verifier_hash) == hash_text(app_verifier),
             col(OAuthCode.expires_at) > get_current_time(),
         )
         .returning(col(OAuthCode.user_id))
@@ -95,10 +91,3 @@ def redeem_code(session: Session, code: str, app_verifier: str) -> User:
     if user_id is None:
         raise ApiError(400, "oauth_expired", "code is unknown, used, expired or not for verifier")
     return session.get_one(User, user_id)
-
-
-def delete_expired_requests(session: Session) -> None:
-    now = get_current_time()
-    session.exec(delete(OAuthRequest).where(col(OAuthRequest.expires_at) <= now))
-    session.exec(delete(OAuthCode).where(col(OAuthCode.expires_at) <= now))
-    session.commit()

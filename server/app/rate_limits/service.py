@@ -1,13 +1,13 @@
-import hashlib
 import math
 from dataclasses import dataclass
 from datetime import timedelta
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, case, col, delete
+from sqlmodel import Session, case, col, update
 
 from app.clock import get_current_time
 from app.errors import ApiError
+from app.hashing import hash_text
 from app.rate_limits.models import RateLimitWindow
 
 
@@ -17,17 +17,19 @@ class RateLimit:
     max_request_count: int
     window: timedelta
 
+    def build_key(self, subject: object) -> str:
+        return hash_text(f"{self.name}:{subject}")
+
 
 def enforce_rate_limit(session: Session, limit: RateLimit, subject: object) -> None:
     """Count one request by `subject` and raise 429 past `limit`. Commits `session`."""
     now = get_current_time()
-    key = hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
     count_column = col(RateLimitWindow.request_count)
     expiry_column = col(RateLimitWindow.expires_at)
     is_open = expiry_column > now
     request_count, expires_at = session.exec(
         insert(RateLimitWindow)
-        .values(key=key, request_count=1, expires_at=now + limit.window)
+        .values(key=limit.build_key(subject), request_count=1, expires_at=now + limit.window)
         .on_conflict_do_update(
             index_elements=["key"],
             set_={
@@ -47,8 +49,11 @@ def enforce_rate_limit(session: Session, limit: RateLimit, subject: object) -> N
         )
 
 
-def delete_expired_windows(session: Session) -> None:
+def decrement_request_count(session: Session, limit: RateLimit, subject: object) -> None:
+    """Revert one `enforce_rate_limit` call. Commits `session`."""
     session.exec(
-        delete(RateLimitWindow).where(col(RateLimitWindow.expires_at) <= get_current_time())
+        update(RateLimitWindow)
+        .where(col(RateLimitWindow.key) == limit.build_key(subject))
+        .values(request_count=RateLimitWindow.request_count - 1)
     )
     session.commit()

@@ -1,9 +1,10 @@
 from datetime import timedelta
 
-from fastapi import APIRouter, BackgroundTasks
+from fastapi import APIRouter, BackgroundTasks, Depends
 
 from app.auth.dependencies import CurrentUser
 from app.clock import get_current_time
+from app.concurrency import ConcurrencyLimit
 from app.dependencies import ServicesDep, SessionDep
 from app.oauth.identities import list_refresh_tokens
 from app.posts.service import reject_blocked_words
@@ -16,6 +17,8 @@ from app.users.service import set_username
 
 ACCOUNT_UPDATE_LIMIT = RateLimit("account_update", 60, timedelta(hours=1))
 ACCOUNT_EXPORT_LIMIT = RateLimit("account_export", 10, timedelta(hours=1))
+# An export holds the whole account in memory.
+EXPORT_CONCURRENCY_LIMIT = ConcurrencyLimit("account_export", 1)
 
 router = APIRouter(prefix="/account", tags=["account"])
 
@@ -45,7 +48,7 @@ def delete_account(
     return EmptyResponse()
 
 
-@router.get("/export")
+@router.get("/export", dependencies=[Depends(EXPORT_CONCURRENCY_LIMIT, scope="function")])
 def export_account(user: CurrentUser, session: SessionDep) -> AccountExport:
     enforce_rate_limit(session, ACCOUNT_EXPORT_LIMIT, user.id)
     return AccountExport(

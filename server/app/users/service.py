@@ -1,6 +1,9 @@
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import Session, select
+from sqlmodel import Session, col, select
 
 from app.errors import ApiError
 from app.users.models import User
@@ -17,11 +20,21 @@ def get_or_create_user(session: Session, auth_id: str) -> User:
     return session.exec(select(User).where(User.auth_id == auth_id)).one()
 
 
+def lock_users(session: Session, user_ids: Collection[UUID]) -> Sequence[User]:
+    """Reload those of `user_ids` that exist, and lock their rows until the transaction ends."""
+    return session.exec(
+        select(User)
+        .where(col(User.id).in_(user_ids))
+        # A fixed order avoids deadlocks.
+        .order_by(col(User.id))
+        # FOR NO KEY UPDATE lets other transactions insert rows that reference a user.
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    ).all()
+
+
 def lock_user(session: Session, user: User) -> None:
-    """Reload `user` and hold its row lock until the transaction ends."""
-    # FOR NO KEY UPDATE lets other transactions insert rows that reference the user.
-    lock_options = {"key_share": True}
-    if not session.get(User, user.id, with_for_update=lock_options, populate_existing=True):
+    if not lock_users(session, [user.id]):
         raise AccountDeletedError
 
 

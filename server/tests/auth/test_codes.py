@@ -3,14 +3,14 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
-from fastapi.testclient import TestClient
+from aiosmtpd.controller import Controller
+from aiosmtpd.handlers import Sink
 from sqlmodel import select
 
+from app.auth.codes import ADDRESS_DAILY_SEND_LIMIT
 from app.auth.models import SignInCode
 from app.clock import get_current_time
-from app.main import create_app
 from app.rate_limits.service import RateLimit
-from app.services import create_services
 from tests.network import find_free_port, get_error
 
 EMAIL = "learner@example.com"
@@ -118,14 +118,48 @@ def test_sending_is_limited_per_client(anonymous_client, request_code, monkeypat
     assert get_error(response) == (429, "rate_limited")
 
 
-@pytest.mark.usefixtures("session")
-def test_unreachable_mail_server_is_reported(settings):
-    services = create_services(settings.model_copy(update={"smtp_port": find_free_port()}))
-    response = TestClient(create_app(settings, services)).post("/auth/code", json={"email": EMAIL})
-    assert get_error(response) == (503, "mail_unavailable")
+@pytest.fixture
+def request_code_without_smtp(anonymous_client, settings, monkeypatch):
+    def send_request():
+        with monkeypatch.context() as patch:
+            patch.setattr(settings, "smtp_port", find_free_port())
+            return anonymous_client.post("/auth/code", json={"email": EMAIL})
+
+    return send_request
 
 
-@pytest.mark.parametrize("email", ["", "learner", "a@example.com\nBcc: b@example.com"])
+def test_smtp_outage_is_reported(request_code_without_smtp):
+    assert get_error(request_code_without_smtp()) == (503, "mail_unavailable")
+
+
+def test_smtp_outage_keeps_the_earlier_code(
+    anonymous_client, request_code, request_code_without_smtp
+):
+    code = request_code()
+    request_code_without_smtp()
+    assert verify_code(anonymous_client, code).status_code == 200
+
+
+def test_smtp_outage_does_not_exhaust_the_address_limits(
+    anonymous_client, request_code, request_code_without_smtp
+):
+    for _ in range(ADDRESS_DAILY_SEND_LIMIT.max_request_count):
+        request_code_without_smtp()
+    assert verify_code(anonymous_client, request_code()).status_code == 200
+
+
+def test_non_ascii_address_is_refused_without_smtputf8(anonymous_client, settings, monkeypatch):
+    monkeypatch.setattr(settings, "smtp_port", find_free_port())
+    server = Controller(Sink(), "127.0.0.1", settings.smtp_port, enable_SMTPUTF8=False)
+    server.start()
+    response = anonymous_client.post("/auth/code", json={"email": "сурагч@example.com"})
+    server.stop()
+    assert get_error(response) == (400, "email_refused")
+
+
+@pytest.mark.parametrize(
+    "email", ["", "learner", "a@example.com\nBcc: b@example.com", "=?utf-8?q?other?=@example.com"]
+)
 def test_invalid_address_is_refused(anonymous_client, email):
     response = anonymous_client.post("/auth/code", json={"email": email})
     assert get_error(response) == (422, "invalid_request")

@@ -1,6 +1,5 @@
 """Sends invalid tokens to every operation in openapi.json that is not listed as public."""
 
-import json
 import re
 from datetime import timedelta
 from uuid import uuid4
@@ -9,7 +8,7 @@ import jwt
 
 from app.auth.sessions import SESSION_LIFETIME
 from app.clock import get_current_time
-from app.migrations import SERVER_DIRECTORY
+from tests.openapi import OPERATIONS
 
 PUBLIC_OPERATIONS = {
     ("get", "/health"),
@@ -23,14 +22,12 @@ PUBLIC_OPERATIONS = {
     # A video player sends no bearer token, so this route checks a signed token in its query.
     ("get", "/reels/{reel_id}/video"),
 }
-PATHS = json.loads((SERVER_DIRECTORY / "openapi.json").read_bytes())["paths"]
-OPERATIONS = {(method, path) for path, methods in PATHS.items() for method in methods}
 
 
 def list_unprotected_operations(anonymous_client, token, expected_code="invalid_token"):
     headers = {"Authorization": f"Bearer {token}"} if token else {}
     operations = []
-    for method, path in sorted(OPERATIONS - PUBLIC_OPERATIONS):
+    for method, path in sorted(OPERATIONS.keys() - PUBLIC_OPERATIONS):
         url = re.sub(r"{\w+}", str(uuid4()), path)
         response = anonymous_client.request(method, url, headers=headers)
         if response.status_code != 401 or response.json()["code"] != expected_code:
@@ -39,7 +36,7 @@ def list_unprotected_operations(anonymous_client, token, expected_code="invalid_
 
 
 def test_each_public_operation_exists():
-    assert PUBLIC_OPERATIONS < OPERATIONS
+    assert OPERATIONS.keys() > PUBLIC_OPERATIONS
 
 
 def test_every_route_refuses_a_missing_token(anonymous_client):

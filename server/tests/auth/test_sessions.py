@@ -54,5 +54,5 @@ def test_purge_job_deletes_only_expired_sessions(
     create_client("inactive@example.com")
     time_machine.move_to(get_current_time() + timedelta(days=181))
     active_client = create_client("active@example.com")
-    create_worker(settings, app.state.services).tasks["purge_expired_credentials"]()
+    create_worker(settings, app.state.services).tasks["purge_expired_rows"]()
     assert session.exec(select(AuthSession.user_id)).all() == [active_client.user_id]

@@ -1,12 +1,9 @@
 import json
-import socket
 import time
 from contextlib import ExitStack, contextmanager
-from threading import Thread
 from uuid import uuid4
 
 import pytest
-import uvicorn
 from sqlmodel import delete, text
 from websockets.exceptions import ConnectionClosedError
 from websockets.sync.client import connect
@@ -14,6 +11,7 @@ from websockets.sync.client import connect
 from app.auth.models import AuthSession
 from app.live.notifications import notify_users
 from app.main import create_app
+from tests.network import serve_app
 from tests.social import MIDWEEK, create_named_clients, create_post, sync_game_xp
 
 TIMEOUT_SECONDS = 20
@@ -28,15 +26,10 @@ LISTENER_ROWS = (
 def socket_app(app):
     """A second server, which shares only the database with the `app` that takes the requests."""
     socket_app = create_app(app.state.settings, app.state.services)
-    server = uvicorn.Server(uvicorn.Config(socket_app, log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        socket_app.state.url = f"ws://127.0.0.1:{server_socket.getsockname()[1]}/live"
-        thread = Thread(target=server.run, args=([server_socket],), daemon=True)
-        thread.start()
+    with serve_app(socket_app) as url:
+        socket_app.state.url = f"{url.replace('http', 'ws')}/live"
         wait_for_listener(app.state.engine)
         yield socket_app
-        server.should_exit = True
-        thread.join()
     socket_app.state.engine.dispose()
 
 

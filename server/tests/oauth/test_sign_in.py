@@ -187,5 +187,5 @@ def test_purge_job_deletes_abandoned_flows(app, settings, session, anonymous_cli
     start_flow(anonymous_client)
     create_exchange_body(anonymous_client)
     time_machine.move_to(get_current_time() + timedelta(minutes=16))
-    create_worker(settings, app.state.services).tasks["purge_expired_credentials"]()
+    create_worker(settings, app.state.services).tasks["purge_expired_rows"]()
     assert [*session.exec(select(OAuthRequest)), *session.exec(select(OAuthCode))] == []
