@@ -53,6 +53,8 @@ async def verify_csrf_token(request: Request, token: CookieToken, settings: Sett
 
 def require_editor(request: Request, token: CookieToken, session: SessionDep) -> None:
     editor = find_session_editor(session, token)
+    # End the transaction, which would otherwise stay open during an upload.
+    session.commit()
     if editor is None:
         raise SignInRequiredError
     request.state.editor_email = editor.auth_id

@@ -1,6 +1,5 @@
 """The editor role and editors' browser sessions."""
 
-import hashlib
 import secrets
 from datetime import timedelta
 
@@ -9,6 +8,7 @@ from sqlmodel import Session, col, delete, select
 from app.admin.models import EditorRole, EditorSession
 from app.clock import get_current_time
 from app.errors import ApiError
+from app.hashing import hash_text
 from app.users.models import User
 from app.users.service import get_or_create_user
 
@@ -35,22 +35,15 @@ def revoke_editor_role(session: Session, email: str) -> bool:
     return True
 
 
-def hash_token(token: str) -> str:
-    return hashlib.sha256(token.encode()).hexdigest()
-
-
 def start_editor_session(session: Session, email: str) -> str:
     """Return the token of a new session for `email`, which the caller has verified."""
     role = find_editor_role(session, email)
     if role is None:
         raise ApiError(403, "not_editor", "account lacks the editor role")
     token = secrets.token_urlsafe()
-    now = get_current_time()
-    session.exec(delete(EditorSession).where(col(EditorSession.expires_at) <= now))
+    expires_at = get_current_time() + SESSION_LIFETIME
     session.add(
-        EditorSession(
-            token_hash=hash_token(token), user_id=role.user_id, expires_at=now + SESSION_LIFETIME
-        )
+        EditorSession(token_hash=hash_text(token), user_id=role.user_id, expires_at=expires_at)
     )
     session.commit()
     return token
@@ -62,12 +55,12 @@ def find_session_editor(session: Session, token: str) -> User | None:
         .join(EditorRole)
         .join(EditorSession)
         .where(
-            EditorSession.token_hash == hash_token(token),
+            EditorSession.token_hash == hash_text(token),
             EditorSession.expires_at > get_current_time(),
         )
     ).first()
 
 
 def end_editor_session(session: Session, token: str) -> None:
-    session.exec(delete(EditorSession).where(col(EditorSession.token_hash) == hash_token(token)))
+    session.exec(delete(EditorSession).where(col(EditorSession.token_hash) == hash_text(token)))
     session.commit()

@@ -5,6 +5,7 @@ from pathlib import Path
 from fastapi import APIRouter, Depends, FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.staticfiles import StaticFiles
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.datastructures import State
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
@@ -12,7 +13,7 @@ from starlette.requests import ClientDisconnect
 from app.admin import entry_report_pages, post_pages, reel_pages, sign_in_pages
 from app.admin.dependencies import SignInRequiredError, require_editor, verify_csrf_token
 from app.admin.rendering import create_redirect, render_page
-from app.errors import get_error_code
+from app.errors import convert_database_error, get_error_code
 
 
 def register_error_pages(app: FastAPI) -> None:
@@ -28,6 +29,10 @@ def register_error_pages(app: FastAPI) -> None:
     async def show_http_error(request: Request, error: HTTPException) -> Response:
         error_code = get_error_code(error)
         return render_page(request, "error.html", error.status_code, error_code=error_code)
+
+    @app.exception_handler(SQLAlchemyError)
+    async def show_database_error(request: Request, error: SQLAlchemyError) -> Response:
+        return await show_http_error(request, convert_database_error(error))
 
     @app.exception_handler(RequestValidationError)
     async def show_validation_error(request: Request, _error: RequestValidationError) -> Response:

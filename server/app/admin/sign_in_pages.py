@@ -1,7 +1,7 @@
 import secrets
 from typing import Annotated
 
-from fastapi import APIRouter, Form, Request, Response
+from fastapi import APIRouter, Depends, Form, Request, Response
 from pydantic import ValidationError
 
 from app.admin.dependencies import CookieToken, create_csrf_token, set_cookie_token
@@ -11,6 +11,7 @@ from app.auth.codes import consume_code, send_code
 from app.auth.schemas import CodeRequest, CodeVerification
 from app.dependencies import ClientAddress, ServicesDep, SessionDep, SettingsDep
 from app.errors import ApiError
+from app.mail import MAIL_CONCURRENCY_LIMIT
 
 router = APIRouter()
 
@@ -23,7 +24,7 @@ def show_sign_in(request: Request, token: CookieToken, settings: SettingsDep) ->
     return response
 
 
-@router.post("/sign-in")
+@router.post("/sign-in", dependencies=[Depends(MAIL_CONCURRENCY_LIMIT)])
 def request_code(
     request: Request,
     session: SessionDep,

@@ -54,6 +54,8 @@ def generate_explanation(
     session: Session, language_model: LanguageModel, entry: SourceEntry
 ) -> Explanation:
     """Raise ValidationError if the reply is invalid or none of its examples holds the headword."""
+    # Release the connection while the model runs.
+    session.commit()
     reply = language_model.generate_reply(INSTRUCTIONS, entry.model_dump_json(), Explanation)
     return Explanation(
         usage=reply.usage,
@@ -66,8 +68,6 @@ def generate_explanation(
 def run_generation(session: Session, language_model: LanguageModel, cache_key: str) -> None:
     """Fill the row of `cache_key`, or mark it as failed."""
     cached = session.get(CachedExplanation, cache_key)
-    # Release the connection while the model runs.
-    session.commit()
     if cached is None or cached.content is not None:
         return
     entry = SourceEntry.model_validate(cached.entry)

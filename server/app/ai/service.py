@@ -1,4 +1,3 @@
-import hashlib
 import json
 from dataclasses import dataclass
 from datetime import timedelta
@@ -15,6 +14,7 @@ from app.ai.tasks import GENERATION_TASK_NAME
 from app.clock import get_current_time
 from app.dictionary.models import DictEntry
 from app.errors import ApiError
+from app.hashing import hash_text
 from app.words.models import Word
 
 # A job with no result after this long counts as failed, and can be requested again.
@@ -30,7 +30,7 @@ class ExplanationSource:
     @property
     def cache_key(self) -> str:
         entry_json = json.dumps(self.entry.model_dump(), sort_keys=True)
-        return hashlib.sha256(f"{self.owner_id}:{entry_json}".encode()).hexdigest()
+        return hash_text(f"{self.owner_id}:{entry_json}")
 
 
 def convert_word(word: Word) -> SourceEntry:

@@ -1,8 +1,9 @@
 from datetime import timedelta
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from app.auth.dependencies import CurrentUser
+from app.concurrency import ConcurrencyLimit
 from app.dependencies import ServicesDep, SessionDep
 from app.errors import ApiError
 from app.rate_limits.service import RateLimit, enforce_rate_limit
@@ -21,7 +22,7 @@ def get_subscription(user: CurrentUser, session: SessionDep) -> SubscriptionResp
     return SubscriptionResponse.model_validate({"subscription": subscription, "user": user})
 
 
-@router.post("/purchases")
+@router.post("/purchases", dependencies=[Depends(ConcurrencyLimit("purchase_validation", 3))])
 def validate_purchase(
     body: PurchaseRequest, user: CurrentUser, session: SessionDep, services: ServicesDep
 ) -> SubscriptionResponse:

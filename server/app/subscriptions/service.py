@@ -3,15 +3,15 @@ from contextlib import suppress
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import Session, col, func, select
+from sqlmodel import Session, col, select
 
 from app.clock import get_current_time
+from app.database import acquire_advisory_lock
 from app.errors import ApiError
 from app.subscriptions.models import Subscription
 from app.subscriptions.schemas import PurchaseRequest
 from app.subscriptions.stores import InvalidPurchaseError, StoreClient, StorePurchase
-from app.users.models import User
-from app.users.service import AccountDeletedError
+from app.users.service import AccountDeletedError, lock_users
 
 PRODUCT_IDS = ("toti_premium_monthly", "toti_premium_yearly")
 # Bounds how long a cancellation, a refund or a recovered payment goes unnoticed.
@@ -45,31 +45,19 @@ def calculate_refresh_delay(purchase: StorePurchase, now: datetime) -> timedelta
     return max(MIN_REFRESH_INTERVAL, min(MAX_REFRESH_INTERVAL, purchase.expires_at - now))
 
 
-def lock_users(session: Session, user_ids: list[UUID]) -> dict[UUID, User]:
-    """Lock those of `user_ids` that exist, in id order to avoid a deadlock."""
-    users = session.exec(
-        select(User)
-        .where(col(User.id).in_(user_ids))
-        .order_by(col(User.id))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return {user.id: user for user in users}
-
-
 def save_purchase(
     session: Session, request: PurchaseRequest, purchase: StorePurchase, requester_id: UUID
 ) -> Subscription:
     """Bind the purchase to one account, set `premium_until`, and commit."""
     now = get_current_time()
     # A row lock cannot serialise two first requests for one token, because no row exists yet.
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(request.purchase_token))))
+    acquire_advisory_lock(session, f"purchase:{request.purchase_token}")
     key = (request.store, request.purchase_token)
     previous = session.get(Subscription, key, populate_existing=True)
 
     # The owner is the first of these that exists: the buyer, the current owner, the requester.
     candidate_ids = [purchase.account_id, previous.user_id if previous else None, requester_id]
-    users = lock_users(session, list(filter(None, candidate_ids)))
+    users = {user.id: user for user in lock_users(session, list(filter(None, candidate_ids)))}
     owner = next((users[user_id] for user_id in candidate_ids if user_id in users), None)
     if owner is None:
         raise AccountDeletedError

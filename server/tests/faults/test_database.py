@@ -91,6 +91,11 @@ def test_health_check_fails_without_a_database(client_without_database):
     assert get_error(client_without_database.get("/health")) == (503, "database_unavailable")
 
 
+def test_editor_site_shows_an_error_page_without_a_database(client_without_database):
+    response = client_without_database.get("/admin/reels")
+    assert (response.status_code, response.template.name) == (503, "error.html")
+
+
 def test_socket_closes_without_a_database(client_without_database, client):
     with client_without_database.websocket_connect("/live") as websocket:
         websocket.send_text(client.token)
