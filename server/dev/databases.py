@@ -24,25 +24,32 @@ def connect_to_server(database_url: str) -> psycopg.Connection[Any]:
         ) from None
 
 
-def prepare_database(database_url: str) -> None:
-    """Create the database if it is missing, and migrate it."""
+def create_database(database_url: str) -> None:
+    """Create the database if it is missing."""
     name = str(make_url(database_url).database)
     with connect_to_server(database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
             statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
             connection.execute(statement.format(sql.Identifier(name)))
-    apply_migrations(database_url)
 
 
 @contextmanager
-def create_temporary_database(database_url: str) -> Iterator[str]:
-    """Yield the URL of a new, migrated database beside `database_url`, and drop it afterwards."""
+def create_empty_database(database_url: str) -> Iterator[str]:
+    """Yield the URL of a new database beside `database_url`, and drop it afterwards."""
     name = f"toti_temporary_{secrets.token_hex(4)}"
     temporary_url = make_url(database_url).set(database=name).render_as_string(hide_password=False)
     try:
-        prepare_database(temporary_url)
+        create_database(temporary_url)
         yield temporary_url
     finally:
         with connect_to_server(database_url) as connection:
             statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
             connection.execute(statement.format(sql.Identifier(name)))
+
+
+@contextmanager
+def create_temporary_database(database_url: str) -> Iterator[str]:
+    """Like `create_empty_database`, with every migration applied."""
+    with create_empty_database(database_url) as temporary_url:
+        apply_migrations(temporary_url)
+        yield temporary_url

@@ -4,8 +4,9 @@ from app.admin.editors import grant_editor_role
 from app.cli import CONTENT_DIRECTORY
 from app.database import create_database_engine, create_session
 from app.dictionary.service import replace_dictionary
+from app.migrations import apply_migrations
 from app.reels.starter_reels import insert_starter_reels
-from dev.databases import prepare_database
+from dev.databases import create_database
 from dev.sample_users import seed_sample_users
 from dev.settings import create_dev_settings
 
@@ -19,7 +20,8 @@ def seed_database(database_url: str) -> None:
 
 if __name__ == "__main__":
     settings = create_dev_settings()
-    prepare_database(settings.database_url)
+    create_database(settings.database_url)
+    apply_migrations(settings.database_url)
     seed_database(settings.database_url)
     # Browser tests call seed_database alone, and so have no sample users.
     with create_session(create_database_engine(settings.database_url)) as session:
