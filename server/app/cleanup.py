@@ -1,6 +1,6 @@
 """Deletes the rows that would otherwise accumulate without bound."""
 
-from sqlmodel import Session, delete, text
+from sqlmodel import Session, SQLModel, delete, text
 
 from app.admin.models import EditorSession
 from app.auth.models import AuthSession, SignInCode
@@ -9,7 +9,14 @@ from app.database import get_table
 from app.oauth.models import OAuthCode, OAuthRequest
 from app.rate_limits.models import RateLimitWindow
 
-EXPIRING_MODELS = (AuthSession, EditorSession, OAuthCode, OAuthRequest, RateLimitWindow, SignInCode)
+EXPIRING_MODELS: tuple[type[SQLModel], ...] = (
+    AuthSession,
+    EditorSession,
+    OAuthCode,
+    OAuthRequest,
+    RateLimitWindow,
+    SignInCode,
+)
 
 
 def delete_expired_rows(session: Session) -> None:

@@ -48,10 +48,11 @@ def build_group_word(**overrides):
 
 
 def build_card(**overrides):
+    word_id = str(uuid4())
     defaults = {
-        "id": "zh00001",
-        "wordId": None,
-        "entryId": "zh00001",
+        "id": word_id,
+        "wordId": word_id,
+        "entryId": None,
         "state": "learning",
         "ease": 2.5,
         "intervalDays": 1,
@@ -64,7 +65,7 @@ def build_card(**overrides):
 
 
 def build_card_preference(**overrides):
-    defaults = {"id": "zh00001", "suspended": True, "known": False, "meaningMn": "учрах"}
+    defaults = {"suspended": True, "known": False, "meaningMn": "учрах"}
     return build_record(defaults, overrides)
 
 

@@ -22,7 +22,7 @@ def get_subscription(user: CurrentUser, session: SessionDep) -> SubscriptionResp
     return SubscriptionResponse.model_validate({"subscription": subscription, "user": user})
 
 
-@router.post("/purchases", dependencies=[Depends(ConcurrencyLimit("purchase_validation", 3))])
+@router.post("/purchases", dependencies=[Depends(ConcurrencyLimit("purchase_validation", 4))])
 def validate_purchase(
     body: PurchaseRequest, user: CurrentUser, session: SessionDep, services: ServicesDep
 ) -> SubscriptionResponse:
