@@ -61,6 +61,7 @@ const ReelFeed = ({feedKey, filters, endAction}) => {
       <ReelCard
         reel={reel}
         isActive={isFocused && index === activeIndex}
+        hasStateMessage={isLocked(reel) || Boolean(feed.getViewError(reel))}
         footer={
           !isLocked(reel) && (
             <ReelActions
