@@ -8,6 +8,7 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import {getTone, toMarkedSyllable} from '../../domain/pinyin';
 import {SCORES, selectTipName} from '../../domain/pronunciationTips';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {CONTROL_HEIGHT, createBrandCorners, GAP, RADIUS} from '../../theme';
 import ChartLegendItem from './ChartLegendItem';
 import PitchChart from './PitchChart';
@@ -26,6 +27,7 @@ const PronunciationScore = ({
   pronunciation: {response, clip, startRecording},
   onNext,
 }) => {
+  const isCompact = useIsCompact();
   const {score, heardSyllable, heardTone, pitchCurve} = response;
   const isCorrect = score === SCORES.correct;
   const nextAction = {label: strings.next, onPress: onNext};
@@ -34,6 +36,15 @@ const PronunciationScore = ({
     label: strings.recordAgain,
     onPress: startRecording,
   };
+  const characterLabel = (
+    <Text
+      size={isCompact ? 40 : 104}
+      color="heading"
+      align="center"
+      allowFontScaling={false}>
+      {character.char}
+    </Text>
+  );
   return (
     <Screen
       header={header}
@@ -52,11 +63,10 @@ const PronunciationScore = ({
           <Text variant="title">{strings.formatScore(score)}</Text>
           <Text>{strings.scoreTitles[score]}</Text>
         </View>
-        <Text size={40} color="heading" allowFontScaling={false}>
-          {character.char}
-        </Text>
+        {isCompact && characterLabel}
       </View>
       <Card style={styles.card}>
+        {!isCompact && characterLabel}
         <PitchChart
           tone={getTone(character.syllable)}
           pitchCurve={pitchCurve}
@@ -94,7 +104,12 @@ const PronunciationScore = ({
 const styles = StyleSheet.create({
   heading: {alignItems: 'center', flexDirection: 'row', gap: GAP},
   titles: {flex: 1},
-  card: {...createBrandCorners(RADIUS.hero), gap: 8},
+  card: {
+    ...createBrandCorners(RADIUS.hero),
+    flexGrow: 1,
+    gap: 8,
+    justifyContent: 'space-evenly',
+  },
   legend: {flexDirection: 'row'},
 });
 
