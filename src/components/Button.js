@@ -8,6 +8,8 @@ const VARIANTS = {
   primary: {background: 'primary', foreground: 'onPrimary'},
   success: {background: 'success', foreground: 'onPrimary'},
   danger: {background: 'error', foreground: 'onPrimary'},
+  coral: {background: 'coral', foreground: 'onAccent'},
+  green: {background: 'green', foreground: 'onAccent'},
   outlined: {background: 'surface', foreground: 'text', border: 'outline'},
   onBrand: {background: 'white', foreground: 'onAccent'},
   onBrandOutlined: {foreground: 'onAccent', border: 'white'},

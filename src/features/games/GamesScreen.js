@@ -1,5 +1,6 @@
 import {keepPreviousData} from '@tanstack/react-query';
 import {useState} from 'react';
+import {ACTIVITY_CARD_HEIGHT} from '../../components/ActivityCard';
 import Banner from '../../components/Banner';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
@@ -15,7 +16,7 @@ import {useLocalQuery} from '../../hooks/useLocalQuery';
 import {useSettings} from '../../hooks/useSettings';
 import {ROUTES} from '../../navigation/routes';
 import FreeGamesBadge from './hub/FreeGamesBadge';
-import GameCard, {GAME_CARD_HEIGHT} from './hub/GameCard';
+import GameCard from './hub/GameCard';
 import strings from './strings';
 import {useOpenGame} from './useOpenGame';
 
@@ -65,7 +66,9 @@ const GamesScreen = ({navigation, route}) => {
       )}
       <QueryView
         query={summaryQuery}
-        skeletonHeights={listGames(selectedLang).map(() => GAME_CARD_HEIGHT)}>
+        skeletonHeights={listGames(selectedLang).map(
+          () => ACTIVITY_CARD_HEIGHT,
+        )}>
         {({group, lang, bestScores, freeGameCount}) => (
           <>
             {group && (

@@ -1,7 +1,6 @@
 import {useState} from 'react';
+import ActivityCard from '../../../components/ActivityCard';
 import Banner from '../../../components/Banner';
-import ListCard from '../../../components/ListCard';
-import ListRow from '../../../components/ListRow';
 import MascotPrompt from '../../../components/MascotPrompt';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
@@ -41,16 +40,14 @@ const PracticeScreen = ({navigation, route}) => {
           {strings.question}
         </Text>
       </MascotPrompt>
-      <ListCard>
-        {Object.entries(MODE_BADGES).map(([mode, badge]) => (
-          <ListRow
-            key={mode}
-            {...badge}
-            {...strings.modes[mode]}
-            onPress={() => setSelectedMode(mode)}
-          />
-        ))}
-      </ListCard>
+      {Object.entries(MODE_BADGES).map(([mode, badge]) => (
+        <ActivityCard
+          key={mode}
+          {...badge}
+          {...strings.modes[mode]}
+          onPress={() => setSelectedMode(mode)}
+        />
+      ))}
       <Banner message={strings.scheduleNote} />
     </Screen>
   );

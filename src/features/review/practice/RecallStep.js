@@ -35,13 +35,13 @@ const RecallStep = ({item, mode, onAnswer}) => {
       {isRevealed ? (
         <View style={styles.row}>
           <Button
-            variant="danger"
+            variant="coral"
             label={strings.missed}
             style={styles.button}
             onPress={() => submitAnswer(false)}
           />
           <Button
-            variant="success"
+            variant="green"
             label={strings.recalled}
             style={styles.button}
             onPress={() => submitAnswer(true)}
