@@ -10,7 +10,7 @@ const LevelPicker = ({lang, value, onChange}) =>
     <OptionCard
       key={settingValue}
       badgeLabel={formatLevel(lang, LEVELS[index])}
-      title={strings.levelNames[index]}
+      title={strings.levelNames[lang][index]}
       sample={strings.levelSamples[lang][index]}
       isSelected={settingValue === value}
       onPress={() => onChange(settingValue)}

@@ -27,7 +27,7 @@ const getAppearance = ({deck, group}) => {
   return {
     icon: 'cards',
     color: LEVEL_COLORS[deck.lang],
-    caption: settingsStrings.levelNames[deck.level - 1],
+    caption: settingsStrings.levelNames[deck.lang][deck.level - 1],
   };
 };
 
