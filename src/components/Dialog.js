@@ -34,7 +34,7 @@ const Dialog = ({
               <View style={styles.actions}>
                 {action && <Button {...action} />}
                 <Button
-                  variant="text"
+                  variant={action ? 'text' : 'primary'}
                   label={dismissLabel}
                   onPress={onDismiss}
                 />

@@ -11,9 +11,11 @@ import IconButton from './IconButton';
 import strings from './strings';
 import Text from './Text';
 
-const Backdrop = props => (
+const Backdrop = ({style, ...props}) => (
   <BottomSheetBackdrop
     {...props}
+    style={[style, {backgroundColor: useColors().backdrop}]}
+    opacity={1}
     appearsOnIndex={0}
     disappearsOnIndex={-1}
     accessible={false}
@@ -24,15 +26,21 @@ const Backdrop = props => (
 );
 
 // The library's own background and handle have English accessibility labels.
-const Background = ({style}) => (
-  <View
-    style={[
-      style,
-      styles.background,
-      {backgroundColor: useColors().background},
-    ]}
-  />
-);
+const Background = ({style}) => {
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        style,
+        styles.background,
+        {
+          backgroundColor: colors.background,
+          boxShadow: `0 -1px 0 ${colors.outline}`,
+        },
+      ]}
+    />
+  );
+};
 
 const Handle = () => (
   <View style={[styles.handle, {backgroundColor: useColors().outline}]} />
