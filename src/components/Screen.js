@@ -56,10 +56,10 @@ const styles = StyleSheet.create({
     paddingTop: 4,
   },
   footer: {
-    gap: 4,
-    paddingBottom: 16,
+    gap: 8,
+    paddingBottom: GAP,
     paddingHorizontal: PAGE_MARGIN,
-    paddingTop: 4,
+    paddingTop: 8,
   },
 });
 

@@ -22,7 +22,9 @@ export default {
     `Өнөөдөр ${todayCount}, нийт ${totalCount} үг`,
   formatLapses: count => `${count} удаа мартсан`,
   formatMonthSummary: (dayCount, xp) =>
-    `${dayCount} өдөр хичээллэж, ${xp} XP цуглуулсан`,
+    dayCount > 0
+      ? `${dayCount} өдөр хичээллэж, ${xp} XP цуглуулсан`
+      : 'Энэ сард хичээллээгүй байна',
   formatRetention: ({reviewCount, recalledCount}) =>
     `Сүүлийн 30 хоногт ${reviewCount} карт давтсанаас ${recalledCount} картыг нь санажээ.`,
   formatWordCount: count => `${count} үг`,

@@ -19,8 +19,8 @@ const CardActionsSheet = ({item, onExclude, onReport, onDismiss}) => (
       <ListRow
         icon="pause"
         color="yellow"
-        title={strings.suspend}
-        description={strings.suspendHint}
+        title={wordStrings.suspend}
+        description={wordStrings.suspendHint}
         onPress={() => onExclude('suspended')}
       />
       {!item.isOwnWord && (

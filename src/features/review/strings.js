@@ -15,8 +15,6 @@ export default {
   showAnswer: 'Хариуг харах',
   undo: 'Сүүлийн үйлдлийг буцаах',
   cardActions: 'Картын үйлдлүүд',
-  suspend: 'Түр зогсоох',
-  suspendHint: 'Багцаасаа сэргээх хүртэл давталтад орохгүй',
   emptyTitle: 'Бүгдийг давтлаа!',
   emptyMessage: 'Одоогоор давтах үг алга.',
   learnNewCards: 'Шинэ үг сурах',

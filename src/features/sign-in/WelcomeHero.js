@@ -8,9 +8,9 @@ import strings from './strings';
 const WelcomeHero = () => {
   const colors = useColors();
   const isCompact = useIsCompact();
-  const logoSize = isCompact ? 96 : 220;
+  const logoSize = isCompact ? 80 : 220;
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, isCompact && styles.compactHero]}>
       <View
         style={[
           styles.logo,
@@ -19,6 +19,7 @@ const WelcomeHero = () => {
             ...createBrandCorners(logoSize / 2),
             borderBottomLeftRadius: 12,
             height: logoSize,
+            marginBottom: isCompact ? 0 : 12,
             width: logoSize,
           },
         ]}>
@@ -27,7 +28,7 @@ const WelcomeHero = () => {
       <Text
         role="heading"
         variant="title"
-        size={isCompact ? 40 : 58}
+        size={isCompact ? 36 : 58}
         color="onAccent">
         {strings.appName}
       </Text>
@@ -45,11 +46,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: 16,
   },
-  logo: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: 12,
-  },
+  compactHero: {paddingVertical: 8},
+  logo: {alignItems: 'center', justifyContent: 'center'},
 });
 
 export default WelcomeHero;

@@ -19,7 +19,7 @@ export default {
   notStarted: 'Хараахан сураагүй',
   known: 'Мэддэг үг тул давталтад орохгүй',
   suspended: 'Давталтад орохгүй',
-  groups: 'Миний бүлгүүдэд',
+  groups: 'Багтсан бүлэг',
   formatCharacterTitle: character => `${character} ханз орсон үгс`,
   formatDueDate,
   formatHistory: ({reps, lapses}) =>

@@ -3,7 +3,7 @@ export default {
   listPlaceholder: '苹果, алим\n学习, xuéxí, сурах\n朋友',
   listHint: 'Мөр бүрд нэг үг. Утгыг нь бичээгүй бол толиос олж нөхнө.',
   pickFile: 'Файл сонгох',
-  fileHint: 'CSV, TSV, Anki, Pleco. 10,000 хүртэл мөр.',
+  fileHint: 'CSV, TSV, Anki, Pleco\n10,000 хүртэл мөр',
   preview: 'Урьдчилан харах',
   editList: 'Жагсаалтаа засах',
   noWordsTitle: 'Оруулах үг олдсонгүй',

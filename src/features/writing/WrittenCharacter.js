@@ -29,7 +29,7 @@ const WrittenCharacter = ({result: {character, xp}, isAudioDisabled}) => (
 );
 
 const styles = StyleSheet.create({
-  tag: {position: 'absolute', right: 12, top: 12},
+  tag: {position: 'absolute', bottom: 8, left: 8},
 });
 
 export default WrittenCharacter;

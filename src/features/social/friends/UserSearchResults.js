@@ -9,24 +9,25 @@ const UserSearchResults = ({query, onOpenProfile}) => (
   <ServerQueryView
     query={useUserSearchQuery(query)}
     skeletonHeights={[64, 64, 64]}>
-    {({users}) => (
-      <VirtualListCard
-        rows={users}
-        renderRow={profile => (
-          <RelationshipRow
-            key={profile.id}
-            profile={profile}
-            onPress={() => onOpenProfile(profile)}
-          />
-        )}
-        ListEmptyComponent={
-          <StateMessage
-            title={strings.noResults}
-            message={strings.noResultsHint}
-          />
-        }
-      />
-    )}
+    {({users}) =>
+      users.length === 0 ? (
+        <StateMessage
+          title={strings.noResults}
+          message={strings.noResultsHint}
+        />
+      ) : (
+        <VirtualListCard
+          rows={users}
+          renderRow={profile => (
+            <RelationshipRow
+              key={profile.id}
+              profile={profile}
+              onPress={() => onOpenProfile(profile)}
+            />
+          )}
+        />
+      )
+    }
   </ServerQueryView>
 );
 

@@ -8,5 +8,5 @@ export default {
   search: 'Найзаа нэрээр нь хайх',
   sentRequests: 'Илгээсэн хүсэлт',
   formatNoFriendsHint: username =>
-    `Найзаа нэрээр нь хайж нэмээрэй. Таныг ${username} нэрээр олно.`,
+    `Найзууд тань таныг ${username} нэрээр олно.`,
 };

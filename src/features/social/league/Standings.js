@@ -33,7 +33,9 @@ const Standings = ({league, refreshProps}) => {
     const index = standings.findIndex(
       ({profile}) => profile?.relationship === 'self',
     );
-    const offset = (index + 1) * RANKING_ROW_HEIGHT - layout.height / 2;
+    const rowCountAbove =
+      Math.floor(layout.height / RANKING_ROW_HEIGHT / 2) - 1;
+    const offset = (index - Math.max(0, rowCountAbove)) * RANKING_ROW_HEIGHT;
     scrollRef.current?.scrollTo({y: Math.max(0, offset), animated: false});
   };
 

@@ -8,6 +8,7 @@ import FormField from '../../../components/FormField';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import {getPostLength, MAX_POST_LENGTH} from '../../../domain/posts';
+import {useIsCompact} from '../../../hooks/useIsCompact';
 import {FONTS} from '../../../theme';
 import AttachmentField from './AttachmentField';
 import ResultPickerSheet from './ResultPickerSheet';
@@ -17,6 +18,7 @@ import WordPicker from './WordPicker';
 
 const PostForm = ({userId, defaultValues}) => {
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const {control, publication, submitPost} = usePostForm(userId, defaultValues);
   const {
     field: {value: attachment, onChange: setAttachment},
@@ -62,7 +64,7 @@ const PostForm = ({userId, defaultValues}) => {
         placeholder={strings.placeholder}
         hint={strings.formatHint(length, MAX_POST_LENGTH)}
         error={isTooLong && strings.formatTooLong(length, MAX_POST_LENGTH)}
-        style={styles.input}
+        style={[styles.input, !isCompact && styles.tallInput]}
       />
       <AttachmentField
         attachment={attachment}
@@ -81,6 +83,7 @@ const PostForm = ({userId, defaultValues}) => {
 
 const styles = StyleSheet.create({
   input: {fontFamily: FONTS.reading},
+  tallInput: {minHeight: 200},
 });
 
 export default PostForm;
