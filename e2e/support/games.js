@@ -85,7 +85,7 @@ export const answerFalling = async (page, learner, isCorrect) => {
   return headword;
 };
 
-export const getFreeWordTiles = page =>
+const getFreeWordTiles = page =>
   page.getByRole('group', {name: 'Сонгох үгс'}).getByRole('button');
 
 const sortWords = words =>

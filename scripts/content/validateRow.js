@@ -1,6 +1,7 @@
 import {findHeadwordRanges} from '../../src/domain/headwordRanges';
 import {PART_OF_SPEECH_LABELS} from '../../src/domain/partsOfSpeech';
 import {
+  formatSentence,
   MAX_TILE_COUNT,
   MIN_TILE_COUNT,
   splitTiles,
@@ -58,8 +59,7 @@ function* validateExample(row) {
   ) {
     yield 'example punctuation must end a token and be followed by one space';
   }
-  const text =
-    row.lang === 'zh' ? row.example.replaceAll(' ', '') : row.example;
+  const text = formatSentence(row.example, row.lang);
   if (
     findHeadwordRanges(text, {
       ...row,

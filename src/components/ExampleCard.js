@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {findHeadwordRanges} from '../domain/headwordRanges';
+import {formatSentence} from '../domain/sentenceTiles';
 import {useIsCompact} from '../hooks/useIsCompact';
 import {createBrandCorners, RADIUS, useColors} from '../theme';
 import AudioButton from './AudioButton';
@@ -33,8 +34,7 @@ const HighlightedSentence = ({item, text}) => {
 /** An example of the study item `item`, with its headword highlighted. Sits on a Card. */
 const ExampleCard = ({item, example}) => {
   const colors = useColors();
-  const text =
-    item.lang === 'zh' ? example.text.replaceAll(' ', '') : example.text;
+  const text = formatSentence(example.text, item.lang);
   return (
     <View style={[styles.container, {backgroundColor: colors.background}]}>
       <View style={styles.lines}>

@@ -6,10 +6,3 @@ export const normalizePostText = text =>
 
 /** Counts code points, as the server does. */
 export const getPostLength = text => [...normalizePostText(text)].length;
-
-/** Returns `post` with the viewer's like set to `isLiked`. */
-export const applyLike = (post, isLiked) => ({
-  ...post,
-  isLiked,
-  likes: post.likes + Number(isLiked) - Number(post.isLiked),
-});

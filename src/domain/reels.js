@@ -1,9 +1,3 @@
-export const applyLike = (reel, isLiked) => ({
-  ...reel,
-  isLiked,
-  likes: reel.likes + Number(isLiked) - Number(reel.isLiked),
-});
-
 /** At the daily limit, the feed ends one locked reel after the last unlocked one. */
 export const listReachableReels = (reels, remainingCount) =>
   remainingCount === 0

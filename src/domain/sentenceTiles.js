@@ -13,3 +13,7 @@ export const splitTiles = text =>
       ABBREVIATION.exec(word)?.[0] ?? word.replace(TRAILING_PUNCTUATION, '')
     );
   });
+
+/** Returns an example as it is written. A Chinese one is stored with a space between its words. */
+export const formatSentence = (text, lang) =>
+  lang === 'zh' ? text.replaceAll(' ', '') : text;

@@ -12,7 +12,7 @@ import {
 } from './strokeGeometry';
 
 // Distances are in hanzi-writer-data's units.
-const BOX_SIZE = 1024;
+export const BOX_SIZE = 1024;
 const SAMPLE_COUNT = 20;
 
 // Movement within this radius is finger jitter. Higher is more lenient.

@@ -1,3 +1,4 @@
+import {sumValues} from './lists';
 import {splitSyllables} from './pinyin';
 import {ERHUA_SUFFIX} from './pinyinSyllables';
 
@@ -52,14 +53,16 @@ export const selectSessionCharacters = ({
 
 /** Totals one or more results, each `{character, attempt, xp}`. */
 export const summarizeResults = results => {
-  const sumValues = getValue =>
-    results.reduce((sum, result) => sum + getValue(result), 0);
-  const strokeCount = sumValues(({character}) => character.strokes.length);
-  const errorCount = sumValues(({attempt}) => attempt.strokeErrors);
+  const strokeCount = sumValues(
+    results.map(({character}) => character.strokes.length),
+  );
+  const errorCount = sumValues(
+    results.map(({attempt}) => attempt.strokeErrors),
+  );
   return {
     accuracyPercent: Math.round(
       (100 * strokeCount) / (strokeCount + errorCount),
     ),
-    xp: sumValues(({xp}) => xp),
+    xp: sumValues(results.map(({xp}) => xp)),
   };
 };

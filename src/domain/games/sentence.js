@@ -1,6 +1,11 @@
 // Sentence building. `selection` holds the tiles of the built sentence, in order.
 import {shuffleList} from '../lists';
-import {MAX_TILE_COUNT, MIN_TILE_COUNT, splitTiles} from '../sentenceTiles';
+import {
+  formatSentence,
+  MAX_TILE_COUNT,
+  MIN_TILE_COUNT,
+  splitTiles,
+} from '../sentenceTiles';
 import {normalizeText} from '../words';
 import {
   advanceQuestion,
@@ -102,7 +107,7 @@ export const getSolution = state => {
   const {item, example} = question;
   const text = findAcceptedText(question, state.selection) ?? example.text;
   return {
-    text: item.lang === 'zh' ? text.replaceAll(' ', '') : text,
+    text: formatSentence(text, item.lang),
     pinyin: text === example.text ? example.pinyin : undefined,
   };
 };

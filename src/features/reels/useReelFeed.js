@@ -5,7 +5,8 @@ import {
 } from '@tanstack/react-query';
 import {useState} from 'react';
 import {getErrorMessage} from '../../domain/errorMessages';
-import {applyLike, listReachableReels} from '../../domain/reels';
+import {applyLike} from '../../domain/likes';
+import {listReachableReels} from '../../domain/reels';
 import {listReels, setReelLike, viewReel} from '../../services/api/reels';
 import {useServices} from '../../services/ServicesContext';
 import {showToast} from '../../store/uiStore';

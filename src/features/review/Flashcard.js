@@ -1,8 +1,7 @@
-import {useEffect} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import Card from '../../components/Card';
 import FlipView from '../../components/FlipView';
-import {useServices} from '../../services/ServicesContext';
+import {useScopedAudio} from '../../hooks/useScopedAudio';
 import {createBrandCorners, PAGE_MARGIN, RADIUS} from '../../theme';
 import CardBack from './CardBack';
 import {CARD_PADDING} from './CardFront';
@@ -11,14 +10,7 @@ import {CARD_PADDING} from './CardFront';
 const Flashcard = ({item, toolbar, isRevealed, renderFront}) => {
   const contentWidth =
     useWindowDimensions().width - 2 * (PAGE_MARGIN + CARD_PADDING);
-  const {audio} = useServices();
-
-  useEffect(
-    () => () => {
-      audio.stopPlayback();
-    },
-    [audio],
-  );
+  useScopedAudio();
 
   return (
     <FlipView

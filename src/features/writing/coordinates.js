@@ -1,5 +1,6 @@
+import {BOX_SIZE} from '../../domain/strokeMatching';
+
 // hanzi-writer-data's box is 1,024 units wide. Its y axis points up, and its top edge is at y = 900.
-const BOX_SIZE = 1024;
 const BOX_TOP = 900;
 const PADDING = 48;
 const VIEW_SIZE = BOX_SIZE + 2 * PADDING;

@@ -1,13 +1,15 @@
 import {useMutation} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {toNumberedSyllable} from '../../domain/pinyin';
+import {useScopedAudio} from '../../hooks/useScopedAudio';
 import {scoreSpeech} from '../../services/api/speech';
 import {MICROPHONE_DENIED_CODE} from '../../services/audio/recorderService';
 import {useServices} from '../../services/ServicesContext';
 
 /** Records `syllable` and has the server score it. No callback runs after unmount. */
 export const usePronunciation = (syllable, {onScored, onDenied}) => {
-  const {apiClient, audio, recorder} = useServices();
+  const {apiClient, recorder} = useServices();
+  const audio = useScopedAudio();
   const [levels, setLevels] = useState([]);
 
   const recording = useMutation({
@@ -28,10 +30,9 @@ export const usePronunciation = (syllable, {onScored, onDenied}) => {
 
   useEffect(
     () => () => {
-      audio.stopPlayback();
       recorder.discardClip();
     },
-    [audio, recorder],
+    [recorder],
   );
 
   const submitClip = clip =>

@@ -1,5 +1,6 @@
 import syllableClips from '../../../assets/generated/syllableClips';
 import {splitSyllables} from '../../domain/pinyin';
+import {formatSentence} from '../../domain/sentenceTiles';
 import {listClipNames} from '../../domain/toneSandhi';
 
 class MissingVoiceError extends Error {
@@ -63,7 +64,7 @@ export const createAudioService = ({systemVoice, clipPlayer}) => {
     },
 
     playSentence: ({lang, text}) =>
-      playSound({lang, text: lang === 'zh' ? text.replaceAll(' ', '') : text}),
+      playSound({lang, text: formatSentence(text, lang)}),
 
     /** `clipNames` are numbered syllables such as `ma3`. */
     playClips: clipNames =>

@@ -4,7 +4,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import {getErrorMessage} from '../../../domain/errorMessages';
-import {applyLike} from '../../../domain/posts';
+import {applyLike} from '../../../domain/likes';
 import {setPostLike} from '../../../services/api/social';
 import {useServices} from '../../../services/ServicesContext';
 import {showToast} from '../../../store/uiStore';

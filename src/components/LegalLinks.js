@@ -1,22 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import strings from '../../components/strings';
-import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
-import {ROUTES} from '../../navigation/routes';
-import {MIN_TARGET_SIZE, RADIUS} from '../../theme';
+import {ROUTES} from '../navigation/routes';
+import {MIN_TARGET_SIZE, RADIUS} from '../theme';
+import strings from './strings';
+import Text from './Text';
+import Touchable from './Touchable';
 
 const LegalLinks = () => {
   const navigation = useNavigation();
   return (
-    <View style={styles.row}>
+    <View style={styles.links}>
       {['terms', 'privacy'].map(document => (
         <Touchable
           key={document}
           role="link"
           onPress={() => navigation.navigate(ROUTES.legal, {document})}
           style={styles.link}>
-          <Text variant="captionBold" size={12} color="primary" align="center">
+          <Text variant="captionBold" color="primary">
             {strings.legalTitles[document]}
           </Text>
         </Touchable>
@@ -26,12 +26,17 @@ const LegalLinks = () => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', marginVertical: -8},
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginVertical: -12,
+  },
   link: {
     borderRadius: RADIUS.button,
-    flex: 1,
     justifyContent: 'center',
     minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 6,
   },
 });
 
