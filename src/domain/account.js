@@ -1,3 +1,5 @@
+import {normalizeText} from './words';
+
 export const SIGN_IN_CODE_LENGTH = 6;
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
@@ -13,7 +15,12 @@ const USERNAME_STEMS = [
   'boljmor',
 ];
 
-export const normalizeEmail = email => email.trim().toLowerCase();
+// A Chinese keyboard types full-width characters, and pasted text can hold invisible ones.
+const normalizeIdentifier = text =>
+  normalizeText(text).normalize('NFKC').toLowerCase();
+
+export const normalizeEmail = email =>
+  normalizeIdentifier(email).replaceAll('。', '.');
 
 export const isValidEmail = email => EMAIL_PATTERN.test(normalizeEmail(email));
 
@@ -22,7 +29,7 @@ export const normalizeSignInCode = text =>
   text.normalize('NFKC').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 
 export const normalizeUsername = username =>
-  username.trim().replace(/^@/, '').toLowerCase();
+  normalizeIdentifier(username).replace(/^@/, '');
 
 export const isValidUsername = username =>
   USERNAME_PATTERN.test(normalizeUsername(username));

@@ -2,6 +2,7 @@ import {
   getProviderName,
   isValidEmail,
   isValidUsername,
+  normalizeEmail,
   normalizeSignInCode,
   normalizeUsername,
   suggestUsername,
@@ -39,3 +40,10 @@ test.each([
 ])('the provider of authId %s is %p', (authId, expectedName) => {
   expect(getProviderName(authId)).toBe(expectedName);
 });
+
+test.each(['bat＠example。com', '\u200ebat@example.com\u200b'])(
+  'the address %j equals its clean form',
+  email => {
+    expect(normalizeEmail(email)).toBe('bat@example.com');
+  },
+);
