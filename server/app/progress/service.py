@@ -37,7 +37,7 @@ def list_next_review_dates(session: Session, user_id: UUID, log_ids: list[str]) 
     next_date = (
         select(func.min(later_logs.c.local_date))
         .where(
-            later_logs.c.user_id == user_id,
+            later_logs.c.user_id == logs.c.user_id,
             later_logs.c.card_id == logs.c.card_id,
             later_logs.c.local_date > logs.c.local_date,
             ~later_logs.c.deleted,

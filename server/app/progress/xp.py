@@ -32,7 +32,8 @@ def select_xp_events(user_id: UUID, local_dates: Collection[date]) -> Subquery:
     first_review_date = (
         select(func.min(card_logs.c.local_date))
         .where(
-            card_logs.c.user_id == user_id,
+            # For a literal id that its statistics lack, PostgreSQL scans the date index per card.
+            card_logs.c.user_id == logs.c.user_id,
             card_logs.c.card_id == logs.c.card_id,
             ~card_logs.c.deleted,
         )
@@ -46,7 +47,7 @@ def select_xp_events(user_id: UUID, local_dates: Collection[date]) -> Subquery:
             (first_review_date == logs.c.local_date).label("is_new"),
         )
         .where(match_live_rows(logs))
-        .group_by(logs.c.local_date, logs.c.card_id)
+        .group_by(logs.c.user_id, logs.c.local_date, logs.c.card_id)
         .subquery()
     )
     card_events = select(
