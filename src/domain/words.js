@@ -75,13 +75,15 @@ export const validateHeadword = (text, lang) =>
   HEADWORD_PATTERNS[lang].test(normalizeHeadword(text)) ||
   HEADWORD_MESSAGES[lang];
 
+const validateReadingLength = createTextValidator(100);
+
 export const validateReading = (text, lang) =>
-  createTextValidator(100)(normalizeReading(text, lang));
+  validateReadingLength(normalizeReading(text, lang));
 export const validateMeaning = createTextValidator(500, 'Утгыг нь бичээрэй.');
 export const validateExample = createTextValidator(300);
 export const validateGroupName = createTextValidator(40, 'Нэр өгөөрэй.');
 
-/** Returns the name of the first field of `word` that breaks a rule, with `meaningMn` last. */
+/** Returns the first field of a normalized word that breaks a rule, with `meaningMn` last. */
 export const findInvalidField = ({
   lang,
   headword,
@@ -91,7 +93,7 @@ export const findInvalidField = ({
 }) => {
   const results = {
     headword: validateHeadword(headword, lang),
-    reading: validateReading(reading, lang),
+    reading: validateReadingLength(reading),
     examples:
       examples.length <= MAX_EXAMPLE_COUNT &&
       examples
