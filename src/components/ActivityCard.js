@@ -36,7 +36,7 @@ const ActivityCard = ({icon, color, title, description, onPress, children}) => {
 const CORNERS = createBrandCorners(28);
 
 const styles = StyleSheet.create({
-  card: {...CORNERS, flexDirection: 'row', padding: 0},
+  card: {...CORNERS, flexDirection: 'row', minHeight: 80, padding: 0},
   iconArea: {...CORNERS, alignItems: 'center', justifyContent: 'center'},
   labels: {
     flex: 1,

@@ -31,7 +31,7 @@ const Dialog = ({
               </Text>
               {message && <Text>{message}</Text>}
               {children}
-              <View style={styles.actions}>
+              <View style={[styles.actions, !action && styles.singleAction]}>
                 {action && <Button {...action} />}
                 <Button
                   variant={action ? 'text' : 'primary'}
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   dialog: {marginHorizontal: PAGE_MARGIN, maxHeight: '94%'},
   content: {gap: GAP, paddingBottom: 8, paddingHorizontal: PAGE_MARGIN},
   actions: {gap: 4, marginTop: 8},
+  singleAction: {marginBottom: GAP},
 });
 
 export default Dialog;

@@ -5,10 +5,7 @@ export default {
       title: 'Утгаар нь санах',
       description: 'Утгыг нь хараад үгээ санана',
     },
-    listening: {
-      title: 'Сонсох',
-      description: 'Дуудлагыг нь сонсоод үгээ танина',
-    },
+    listening: {title: 'Сонсох', description: 'Дуудлагаар нь үгээ танина'},
     typing: {title: 'Бичих', description: 'Пиньинь эсвэл англи үгээ бичнэ'},
   },
   scheduleNote: 'Дасгал хийхэд давталтын хуваарь, XP тань өөрчлөгдөхгүй.',
