@@ -1,5 +1,5 @@
-import {addNetworkStateListener} from 'expo-network';
 import {AppState} from 'react-native';
+import {addReconnectListener} from '../../services/retryTriggers';
 import {calculateRetryDelayMs} from '../../sync/syncScheduler';
 
 /** Keeps a socket open while the app is in the foreground, until the returned function is called. */
@@ -38,7 +38,7 @@ export const startLiveConnection = ({url, getToken, onTopic}) => {
   const subscriptions = [
     AppState.addEventListener('change', resetSocket),
     // A socket of the previous network can stay open without receiving anything.
-    addNetworkStateListener(({isConnected}) => isConnected && resetSocket()),
+    addReconnectListener(resetSocket),
   ];
   resetSocket();
 
