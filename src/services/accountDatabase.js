@@ -1,4 +1,5 @@
 import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
+import {addGracefulClose} from '../db/gracefulClose';
 import {prepareDatabase} from '../db/prepareDatabase';
 
 const getDatabaseName = userId => `account-${userId}.db`;
@@ -11,7 +12,7 @@ export const createAccountDatabases = installDictionary => ({
       useNewConnection: true,
     });
     await prepareDatabase(database, dictionaryPath);
-    return database;
+    return addGracefulClose(database);
   },
 
   /** The database must be closed. */

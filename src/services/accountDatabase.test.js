@@ -45,3 +45,21 @@ test("deleteDatabase deletes the account's file", async () => {
   await deleteDatabase('first');
   expect(deleteDatabaseAsync).toHaveBeenCalledWith(expectedName);
 });
+
+test('closing waits for a transaction in progress', async () => {
+  const database = await openDatabase('first');
+  const transaction = database.withTransactionAsync(async () => {
+    await new Promise(resolve => setTimeout(resolve));
+    await database.runAsync('UPDATE syncMetadata SET lastSequence = 1');
+  });
+  await database.closeAsync();
+  await expect(transaction).resolves.toBeUndefined();
+});
+
+test('no query reaches a connection that is closing', async () => {
+  const database = await openDatabase('first');
+  database.closeAsync();
+  await expect(database.getAllAsync('SELECT 1')).rejects.toThrow(
+    'getAllAsync was called on a closed database',
+  );
+});
