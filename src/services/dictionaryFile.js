@@ -7,16 +7,16 @@ export const installDictionary = async () => {
   const asset = Asset.fromModule(dictionaryModule);
   const directory = new Directory(Paths.document, 'dictionary');
   const installedFile = new File(directory, `${asset.hash}.db`);
-  if (!installedFile.exists) {
+  // Marks a complete copy. A rename cannot, because expo-file-system's is not atomic on Android 7.
+  const markerFile = new File(directory, `${asset.hash}.complete`);
+  if (!markerFile.exists) {
     if (directory.exists) {
       directory.delete();
     }
     directory.create();
     await asset.downloadAsync();
-    // Renamed last, so that an interrupted copy is never taken for a complete one.
-    const partialFile = new File(directory, 'partial.db');
-    await new File(asset.localUri).copy(partialFile);
-    partialFile.rename(installedFile.name);
+    await new File(asset.localUri).copy(installedFile);
+    markerFile.create();
   }
   return decodeURIComponent(new URL(installedFile.uri).pathname);
 };

@@ -43,3 +43,11 @@ test('an interrupted installation is completed by the next', async () => {
   await expect(installDictionary()).rejects.toThrow('disk full');
   expect(await (await installFile()).text()).toBe('interrupted');
 });
+
+test('a truncated copy is replaced', async () => {
+  bundleDictionary('truncated');
+  const truncatedFile = new File(Paths.document, 'dictionary', 'truncated.db');
+  truncatedFile.create({intermediates: true});
+  truncatedFile.write('trunc');
+  expect(await (await installFile()).text()).toBe('truncated');
+});
