@@ -18,15 +18,17 @@ const Screen = ({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, {backgroundColor: colors.background}]}>
       <View
         style={[
           styles.fill,
-          {paddingTop: insets.top},
-          !isAboveTabBar && {paddingBottom: insets.bottom},
+          {paddingBottom: bottomInset, paddingTop: insets.top},
         ]}>
         {header}
         {isScrollable ? (

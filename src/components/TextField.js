@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {CONTROL_HEIGHT, FONTS, RADIUS, useColors} from '../theme';
+import {useTheme} from 'react-native-paper';
+import {CONTROL_HEIGHT, FONTS, RADIUS} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -20,7 +21,7 @@ const TextField = ({
   children,
   ...props
 }) => {
-  const colors = useColors();
+  const {colors, dark: isDark} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = error
     ? colors.error
@@ -44,6 +45,9 @@ const TextField = ({
           aria-label={label}
           placeholder={isLabelHidden ? label : undefined}
           placeholderTextColor={colors.muted}
+          cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={1.6}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
+import {useKeyboardInset} from '../hooks/useKeyboardInset';
 import {hideToast, useUiStore} from '../store/uiStore';
 import {RADIUS} from '../theme';
 
@@ -10,6 +11,7 @@ const BOTTOM_OFFSET = 88;
 /** Renders the message of `showToast`. */
 const Toast = () => {
   const toast = useUiStore(state => state.toast);
+  const bottom = BOTTOM_OFFSET + useKeyboardInset();
   return (
     toast && (
       <Snackbar
@@ -19,7 +21,7 @@ const Toast = () => {
         duration={DURATION_MS}
         onDismiss={hideToast}
         style={styles.snackbar}
-        wrapperStyle={styles.wrapper}>
+        wrapperStyle={[styles.wrapper, {bottom}]}>
         {toast.message}
       </Snackbar>
     )
@@ -27,7 +29,7 @@ const Toast = () => {
 };
 
 const styles = StyleSheet.create({
-  wrapper: {bottom: BOTTOM_OFFSET, paddingHorizontal: 12},
+  wrapper: {paddingHorizontal: 12},
   snackbar: {borderRadius: RADIUS.button},
 });
 

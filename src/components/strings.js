@@ -4,6 +4,7 @@ export default {
   cancel: 'Болих',
   clearQuery: 'Хайлтыг арилгах',
   close: 'Хаах',
+  closeDialog: 'Цонхыг хаах',
   legalTitles: {
     terms: 'Үйлчилгээний нөхцөл',
     privacy: 'Нууцлал',
