@@ -35,7 +35,8 @@ const FlipView = ({isFlipped, front, back, style}) => {
     withTiming(isFlipped ? 180 : 0, {duration: FLIP_DURATION_MS}),
   );
   return (
-    <View style={style}>
+    // If this View is flattened, iOS draws the receding half of a face behind the page.
+    <View collapsable={false} style={style}>
       <Face rotation={rotation} offsetDegrees={0} isActive={!isFlipped}>
         {front}
       </Face>

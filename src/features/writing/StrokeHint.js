@@ -1,5 +1,10 @@
 import {useEffect} from 'react';
-import {useSharedValue, withRepeat, withTiming} from 'react-native-reanimated';
+import {
+  ReduceMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import {Circle, Path} from 'react-native-svg';
 import {useColors} from '../../theme';
 import AnimatedStroke, {createStrokeTiming} from './AnimatedStroke';
@@ -13,7 +18,13 @@ const StrokeHint = ({stroke}) => {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(
-      withRepeat(withTiming(1, createStrokeTiming(CYCLE_DURATION_MS)), -1),
+      withRepeat(
+        withTiming(1, createStrokeTiming(CYCLE_DURATION_MS)),
+        -1,
+        false,
+        undefined,
+        ReduceMotion.Never,
+      ),
     );
   }, [progress]);
   const [startX, startY] = stroke.median[0];
