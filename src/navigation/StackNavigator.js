@@ -13,6 +13,20 @@ const Stack = createNativeStackNavigator();
 
 const MAIN_SCREENS = {[ROUTES.tabs]: TabNavigator, ...STACK_SCREENS};
 
+// From iOS 26 the back swipe starts anywhere, so a stroke or an imprecise tap would end a session.
+const SESSION_ROUTES = [
+  ROUTES.game,
+  ROUTES.levelCheck,
+  ROUTES.practice,
+  ROUTES.review,
+  ROUTES.writing,
+];
+
+const getScreenOptions = ({route}) => ({
+  headerShown: false,
+  gestureEnabled: !SESSION_ROUTES.includes(route.name),
+});
+
 const selectScreens = ({user}) => {
   if (!user) {
     return SIGNED_OUT_SCREENS;
@@ -29,7 +43,7 @@ const StackNavigator = () => {
       onReady={SplashScreen.hide}>
       {/* Dialogs and sheets render here, inside the account and navigation contexts. */}
       <Portal.Host>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Navigator screenOptions={getScreenOptions}>
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}

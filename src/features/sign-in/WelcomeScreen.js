@@ -1,4 +1,6 @@
+import {useIsFocused} from '@react-navigation/native';
 import {LinearGradient} from 'expo-linear-gradient';
+import {StatusBar} from 'expo-status-bar';
 import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Banner from '../../components/Banner';
@@ -14,11 +16,14 @@ import WelcomeHero from './WelcomeHero';
 const WelcomeScreen = ({navigation}) => {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const signOutCode = useSessionStore(state => state.signOutCode);
   return (
     <LinearGradient
       colors={[colors.brandLight, colors.brand, colors.brand]}
       style={styles.fill}>
+      {/* The gradient is light in both themes. */}
+      {isFocused && <StatusBar style="dark" />}
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, {paddingTop: insets.top}]}>

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useLayoutEffect, useState} from 'react';
+import {useState} from 'react';
 import ProgressHeader from '../../components/ProgressHeader';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
@@ -26,10 +26,6 @@ const WritingScreen = ({navigation, route}) => {
     hasResults ? setHasQuit(true) : navigation.goBack();
   useBackButton(useIsFocused() && !isFinished, quitSession);
   useSyncAfterSession(isFinished);
-  useLayoutEffect(() => {
-    // iOS would take a left-to-right stroke for its back gesture.
-    navigation.setOptions({gestureEnabled: false});
-  }, [navigation]);
 
   if (isFinished) {
     return (
