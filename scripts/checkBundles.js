@@ -1,30 +1,30 @@
-// Fails if a production bundle in dist/ holds a module from dev/ or from the tests.
-import {readdirSync, readFileSync} from 'node:fs';
+// Checks the production bundles that `expo export` wrote to dist/.
+import {readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
+import {sumValues} from '../src/domain/lists';
+import {formatMegabytes, listBundleErrors} from './bundleRules';
 
-const BUNDLE_DIRECTORY = path.resolve(__dirname, '../dist/_expo/static/js');
-const DEVELOPMENT_SOURCE = /^\/?(dev|e2e|test|bench|scripts)\//;
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../dist');
+
+const readJson = filePath =>
+  JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, filePath), 'utf8'));
+
+const getFileSize = filePath =>
+  statSync(path.join(OUTPUT_DIRECTORY, filePath)).size;
+
+const {fileMetadata} = readJson('metadata.json');
 
 for (const platform of ['android', 'ios']) {
-  const directory = path.join(BUNDLE_DIRECTORY, platform);
-  const sources = readdirSync(directory)
-    .filter(name => name.endsWith('.map'))
-    .flatMap(
-      name =>
-        JSON.parse(readFileSync(path.join(directory, name), 'utf8')).sources,
-    );
-  if (!sources.some(source => /^\/?App\.js$/.test(source))) {
-    throw new Error(
-      `the ${platform} source map does not list App.js at its root`,
-    );
-  }
-  const developmentSources = sources.filter(source =>
-    DEVELOPMENT_SOURCE.test(source),
+  const {bundle, assets} = fileMetadata[platform];
+  const bundleBytes = getFileSize(bundle);
+  const assetBytes = sumValues(assets.map(asset => getFileSize(asset.path)));
+  const totalBytes = bundleBytes + assetBytes;
+  const {sources} = readJson(`${bundle}.map`);
+  console.log(
+    `${platform}: bundle ${formatMegabytes(bundleBytes)} + assets ${formatMegabytes(assetBytes)} = ${formatMegabytes(totalBytes)}`,
   );
-  if (developmentSources.length > 0) {
-    throw new Error(
-      `the ${platform} bundle holds ${developmentSources.join(', ')}`,
-    );
+  for (const message of listBundleErrors({sources, totalBytes})) {
+    console.error(`${platform}: ${message}`);
+    process.exitCode = 1;
   }
-  console.log(`${platform}: ${sources.length} modules, none from dev/`);
 }
