@@ -4,6 +4,34 @@ const {version} = require('./package.json');
 
 const BRAND_COLOR = '#39B8FF';
 const APPLICATION_ID = 'mn.toti.app';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
+
+// Declared by Expo's template or by a library, and not used by the app.
+const BLOCKED_PERMISSIONS = [
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Launcher badges, from expo-notifications' ShortcutBadger.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 // `projectRoot` is this directory, or dev/ when its config re-exports this one.
 module.exports = ({projectRoot}) => {
@@ -19,14 +47,21 @@ module.exports = ({projectRoot}) => {
     icon: getImagePath('icon.png'),
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: BUILD_NUMBER,
       googleServicesFile: serviceFiles.ios,
       config: {usesNonExemptEncryption: false},
-      infoPlist: {NSLocationDefaultAccuracyReduced: true},
+      infoPlist: {
+        CFBundleDevelopmentRegion: 'mn',
+        NSLocationDefaultAccuracyReduced: true,
+      },
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: Number(BUILD_NUMBER),
       googleServicesFile: serviceFiles.android,
-      blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION'],
+      blockedPermissions: BLOCKED_PERMISSIONS,
+      // A backup would restore reminders and permission records without their session.
+      allowBackup: false,
       adaptiveIcon: {
         foregroundImage: getImagePath('adaptive-icon.png'),
         backgroundColor: BRAND_COLOR,
@@ -57,7 +92,9 @@ module.exports = ({projectRoot}) => {
             'Худалдан авалт хийж буй улсыг тань тодорхойлоход ойролцоо байршлыг ашиглана.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never shown. expo-location links Core Motion, so the App Store requires the text.
+          motionUsagePermission:
+            'Тоть хөдөлгөөний мэдээллийг тань ашигладаггүй.',
         },
       ],
       ['expo-secure-store', {faceIDPermission: false}],
