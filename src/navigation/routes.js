@@ -7,7 +7,7 @@ export const ROUTES = {
   // Signed in
   onboarding: 'Onboarding',
   tabs: 'Tabs',
-  review: 'Review', // {deck?: {groupId} | {lang, level} | {isOwnWords: true}, isNextRound?}
+  review: 'Review', // {deck?: {groupId} | {lang, level} | {isOwnWords: true}, newCardCount?, isNextRound?}
 
   // Tabs
   home: 'Home',

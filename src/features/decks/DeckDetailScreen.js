@@ -79,7 +79,12 @@ const DeckDetailScreen = ({navigation, route}) => {
       <Button
         label={strings.studyDeck}
         style={styles.footerButton}
-        onPress={() => navigation.navigate(ROUTES.review, {deck})}
+        onPress={() =>
+          navigation.navigate(ROUTES.review, {
+            deck,
+            newCardCount: summary.counts.new,
+          })
+        }
       />
     </View>
   );

@@ -6,6 +6,7 @@ import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
 import {useBackButton} from '../../hooks/useBackButton';
 import {useSyncAfterSession} from '../../hooks/useSyncAfterSession';
+import {ROUTES} from '../../navigation/routes';
 import EmptyReview from './EmptyReview';
 import {GRADE_BUTTON_HEIGHT} from './GradeButtons';
 import ReviewStep from './ReviewStep';
@@ -56,7 +57,8 @@ const ReviewScreen = ({navigation, route}) => {
       />
     );
   }
-  const {queue, totalCount, stepIndex} = step.session;
+  const {deck, queue, totalCount, stepIndex} = step.session;
+  const openPractice = () => navigation.replace(ROUTES.practice, {deck});
   return (
     <Screen
       isScrollable={false}
@@ -78,8 +80,9 @@ const ReviewScreen = ({navigation, route}) => {
         />
       ) : (
         <EmptyReview
-          onGoalRaised={() =>
-            navigation.replace(route.name, {deck: step.session.deck})
+          onGoalRaised={() => navigation.replace(route.name, {deck})}
+          onPractice={
+            route.params?.newCardCount === 0 ? openPractice : undefined
           }
         />
       )}

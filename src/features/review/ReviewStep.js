@@ -26,7 +26,11 @@ const ReviewStep = ({
 
   const renderFront = contentWidth => (
     <>
-      <CardFront hint={strings.recallHint} onReveal={revealAnswer}>
+      <CardFront
+        hint={
+          item.card.state === 'new' ? strings.newCardHint : strings.recallHint
+        }
+        onReveal={revealAnswer}>
         <Headword
           testID="flashcard-headword"
           item={item}
