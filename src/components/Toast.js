@@ -5,8 +5,8 @@ import {hideToast, useUiStore} from '../store/uiStore';
 import {RADIUS} from '../theme';
 
 const DURATION_MS = 4000;
-// Clears the tab bar and a screen's primary button.
-const BOTTOM_OFFSET = 88;
+// Clears the tab bar with a primary button above it, and a footer of two buttons.
+const BOTTOM_OFFSET = 136;
 
 /** Renders the message of `showToast`. */
 const Toast = () => {

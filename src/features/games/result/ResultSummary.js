@@ -12,6 +12,7 @@ import strings from '../strings';
 const ResultSummary = ({ref, session: {state, round}}) => {
   const colors = useColors();
   const {game, score, correct, total, xp} = summarizeGame(state);
+  const bestScore = Math.max(score, round.previousBestScore ?? 0);
   return (
     <View
       ref={ref}
@@ -41,12 +42,11 @@ const ResultSummary = ({ref, session: {state, round}}) => {
           },
         ]}
       />
-      <View style={styles.bestScore}>
-        <BestScore
-          hasCaption
-          score={Math.max(score, round.previousBestScore ?? 0)}
-        />
-      </View>
+      {bestScore > 0 && (
+        <View style={styles.bestScore}>
+          <BestScore hasCaption score={bestScore} />
+        </View>
+      )}
     </View>
   );
 };
