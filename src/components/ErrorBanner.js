@@ -15,7 +15,7 @@ const ErrorBanner = ({error, onRetry}) => {
       isError
       icon={isOffline ? 'wifi-off' : 'alert-circle-outline'}
       message={getErrorMessage(error)}>
-      {isOffline && (
+      {isOffline && onRetry && (
         <IconButton
           icon="refresh"
           label={strings.retry}

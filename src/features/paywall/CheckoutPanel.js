@@ -5,7 +5,6 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import Skeleton from '../../components/Skeleton';
-import {getErrorMessage} from '../../domain/errorMessages';
 import {useServices} from '../../services/ServicesContext';
 import {CONTROL_HEIGHT} from '../../theme';
 import PlanPicker from './PlanPicker';
@@ -55,9 +54,9 @@ const PlanForm = ({plans, checkout}) => {
   );
 };
 
-const RetryPanel = ({bannerProps, isRetrying, onRetry}) => (
+const RetryPanel = ({banner, isRetrying, onRetry}) => (
   <View style={styles.stack}>
-    <Banner {...bannerProps} />
+    {banner}
     <Button
       icon="refresh"
       label={strings.retry}
@@ -78,7 +77,7 @@ const CheckoutPanel = ({checkout, subscriptionQuery}) => {
   if (checkout.outcome === 'unconfirmed' || isConfirming) {
     return (
       <RetryPanel
-        bannerProps={OUTCOME_BANNERS.unconfirmed}
+        banner={<Banner {...OUTCOME_BANNERS.unconfirmed} />}
         isRetrying={isConfirming}
         onRetry={checkout.retryConfirmation}
       />
@@ -87,11 +86,7 @@ const CheckoutPanel = ({checkout, subscriptionQuery}) => {
   if (failedQueries.length > 0) {
     return (
       <RetryPanel
-        bannerProps={{
-          isError: true,
-          icon: 'alert-circle-outline',
-          message: getErrorMessage(failedQueries[0].error),
-        }}
+        banner={<ErrorBanner error={failedQueries[0].error} />}
         isRetrying={failedQueries[0].isFetching}
         onRetry={() => failedQueries.forEach(query => query.refetch())}
       />
