@@ -5,6 +5,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import Skeleton from '../../components/Skeleton';
+import {getErrorMessage} from '../../domain/errorMessages';
 import {useServices} from '../../services/ServicesContext';
 import {CONTROL_HEIGHT} from '../../theme';
 import PlanPicker from './PlanPicker';
