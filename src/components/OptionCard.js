@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     justifyContent: 'center',
     minWidth: 72,
+    paddingHorizontal: 8,
   },
   labels: {flex: 1, paddingVertical: 8},
 });

@@ -28,7 +28,8 @@ const SegmentedControl = ({options, value, onChange, style}) => {
                 variant="captionBold"
                 size={14}
                 color={isSelected ? 'primary' : 'text'}
-                numberOfLines={1}>
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}>
                 {option.label}
               </Text>
             </View>
@@ -44,6 +45,7 @@ const styles = StyleSheet.create({
   segment: {
     borderRadius: RADIUS.pill,
     flexGrow: 1,
+    flexShrink: 1,
     minHeight: MIN_TARGET_SIZE,
     padding: 4,
   },
