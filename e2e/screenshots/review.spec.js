@@ -24,6 +24,9 @@ test('sign-in and onboarding', async ({page}) => {
   await getLabel(page, '6 оронтой код').fill(code);
 
   await page.getByRole('radio', {name: /Хоёуланг нь/}).click();
+  await pressButton(page, 'Буцах');
+  await captureScreen(page, 'onboarding/exit');
+  await pressButton(page, 'Болих');
   for (const step of ['targets', 'zh-level', 'en-level', 'goal', 'reminder']) {
     await captureScreen(page, `onboarding/${step}`);
     await pressButton(page, 'Үргэлжлүүлэх');

@@ -103,6 +103,13 @@ test('feed and post form', async ({page, context}) => {
   await pressButton(page, 'Хаах');
   await getText(page, 'Ном зарна').scrollIntoViewIfNeeded();
   await captureWithText(page, /^Гомдол ирсэн/, 'feed-hidden-post');
+  await pressButton(
+    page.getByRole('article').filter({hasText: 'Ном зарна'}),
+    'Нийтлэлийн үйлдлүүд',
+  );
+  await pressButton(page, 'Устгах');
+  await captureScreen(page, 'social/feed-delete');
+  await pressButton(page, 'Болих');
 
   await pressButton(page, 'Нийтлэл бичих');
   await captureScreen(page, 'social/form-empty');

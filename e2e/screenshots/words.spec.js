@@ -73,6 +73,9 @@ test('dictionary and word detail', async ({page}) => {
   await pressButton(page, 'Буцах');
   await pressButton(page, 'Хайлтыг арилгах');
   await captureScreen(page, 'dictionary/history');
+  await pressButton(page, 'Арилгах');
+  await captureScreen(page, 'dictionary/clear-history');
+  await pressButton(page, 'Болих');
   await page.getByRole('radio', {name: 'B1'}).click();
   await captureScreen(page, 'dictionary/level');
 });
@@ -129,6 +132,10 @@ test('word form and import', async ({page, context}) => {
   await captureScreen(page, 'word-import/form');
   await pressButton(page, 'Урьдчилан харах');
   await captureScreen(page, 'word-import/refused');
+  await getLabel(page, 'Үгийн жагсаалт').fill('123,тоо');
+  await pressButton(page, 'Урьдчилан харах');
+  await captureScreen(page, 'word-import/no-words');
+  await pressButton(page, 'Жагсаалтаа засах');
   await getLabel(page, 'Үгийн жагсаалт').fill(
     '蒙古包 meng3gu3bao1 - гэр\n苹果\n学习\n123,тоо\n马头琴',
   );
