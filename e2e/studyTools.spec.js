@@ -118,7 +118,7 @@ test('the three practice modes leave the schedule unchanged', async ({
   await pressButton(page, 'Дасгал');
   for (const mode of [/^Утгаар нь санах/, /^Сонсох/]) {
     await pressButton(page, mode);
-    await gradeCards(page, 1, 'Санасан$');
+    await gradeCards(page, 1, 'Саналаа');
     await expect(getLabel(page, '100% зөв')).toBeVisible();
     await pressButton(page, 'Дахин дасгал хийх');
   }
