@@ -1,15 +1,23 @@
 """The XP that counts in a league: a week's XP events, less those that study cannot produce."""
 
 from datetime import date, datetime, timedelta
+from functools import cache
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import Executable, bindparam, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import Session, col
 
 from app.clock import to_epoch_ms
 from app.dictionary.models import DictEntry
 from app.leagues.rules import WEEK, get_start_time, get_week_start
-from app.progress.xp import CHARACTER_XP, MAX_GAME_XP, NEW_CARD_XP, REVIEW_XP, select_xp_events
+from app.progress.xp import (
+    CHARACTER_XP,
+    MAX_GAME_XP,
+    NEW_CARD_XP,
+    OWNER_ID,
+    REVIEW_XP,
+    select_xp_events,
+)
 from app.users.models import User
 from app.words.models import Word
 
@@ -36,15 +44,14 @@ def overlaps_week(local_dates: set[date], now: datetime) -> bool:
     return not local_dates.isdisjoint(list_local_dates(get_week_start(now)))
 
 
-def calculate_weekly_xp(session: Session, user: User, now: datetime) -> int:
-    week_start = get_week_start(now)
-    start_time = get_start_time(week_start)
-    end_time = min(start_time + WEEK, now + MAX_CLOCK_LEAD)
-    all_events = select_xp_events(user.id, list_local_dates(week_start))
+@cache
+def select_daily_xp() -> Executable:
+    """Select the XP by date and kind, of the events from the parameter `start_ms` to `end_ms`."""
+    all_events = select_xp_events()
     # A record replayed under a new id or local date has the same subject and time.
     events = (
         select(all_events)
-        .where(all_events.c.at >= to_epoch_ms(start_time), all_events.c.at < to_epoch_ms(end_time))
+        .where(all_events.c.at >= bindparam("start_ms"), all_events.c.at < bindparam("end_ms"))
         .ext(distinct_on(all_events.c.at, all_events.c.subject))
         .order_by(all_events.c.at, all_events.c.subject, all_events.c.local_date, all_events.c.xp)
         .subquery()
@@ -53,13 +60,25 @@ def calculate_weekly_xp(session: Session, user: User, now: datetime) -> int:
         events.c.kind.in_(["game", "character"]),
         exists().where(events.c.subject == DictEntry.id),
         # A deleted word keeps its row, and so its XP.
-        exists().where(events.c.subject == Word.id, col(Word.user_id) == user.id),
+        exists().where(events.c.subject == Word.id, col(Word.user_id) == OWNER_ID),
     )
-    daily_totals = session.connection().execute(
+    return (
         select(events.c.kind, func.sum(events.c.xp))
         .where(has_known_subject)
         .group_by(events.c.local_date, events.c.kind)
     )
+
+
+def calculate_weekly_xp(session: Session, user: User, now: datetime) -> int:
+    week_start = get_week_start(now)
+    start_time = get_start_time(week_start)
+    parameters = {
+        "owner_id": user.id,
+        "local_dates": list_local_dates(week_start),
+        "start_ms": to_epoch_ms(start_time),
+        "end_ms": to_epoch_ms(min(start_time + WEEK, now + MAX_CLOCK_LEAD)),
+    }
+    daily_totals = session.connection().execute(select_daily_xp(), parameters)
     had_premium = user.premium_until is not None and user.premium_until > start_time
     limits = PREMIUM_DAILY_XP_LIMITS if had_premium else FREE_DAILY_XP_LIMITS
     return sum(min(int(xp), limits[kind]) for kind, xp in daily_totals)

@@ -4,12 +4,12 @@ from collections.abc import Mapping
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Integer, cast, delete, func, insert, literal, select
+from sqlalchemy import Integer, cast, delete, func, insert, select
 from sqlmodel import Session
 
 from app.database import get_table, match_any
 from app.progress.models import DailyTotal
-from app.progress.xp import select_xp_events
+from app.progress.xp import OWNER_ID, select_xp_events
 from app.study.models import GameResult, ReviewLog, WritingAttempt
 from app.users.models import User
 
@@ -55,12 +55,13 @@ def update_daily_totals(session: Session, user: User, local_dates: set[date]) ->
         .where(totals.c.user_id == user.id, match_any(totals.c.local_date, local_dates))
         .returning(totals)
     ).all()
-    events = select_xp_events(user.id, local_dates)
-    xp_by_date = select(literal(user.id), events.c.local_date, func.sum(events.c.xp)).group_by(
+    events = select_xp_events()
+    xp_by_date = select(OWNER_ID, events.c.local_date, func.sum(events.c.xp)).group_by(
         events.c.local_date
     )
     current_rows = connection.execute(
-        insert(totals).from_select(["user_id", "local_date", "xp"], xp_by_date).returning(totals)
+        insert(totals).from_select(["user_id", "local_date", "xp"], xp_by_date).returning(totals),
+        {"owner_id": user.id, "local_dates": list(local_dates)},
     ).all()
 
     user.total_xp += sum(row.xp for row in current_rows) - sum(row.xp for row in previous_rows)

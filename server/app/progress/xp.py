@@ -1,12 +1,25 @@
 """The XP rules, as a query over a user's live records."""
 
-from collections.abc import Collection
-from datetime import date
-from uuid import UUID
+from functools import cache
 
-from sqlalchemy import ColumnElement, Subquery, Table, and_, case, func, literal, select, union_all
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Date,
+    Subquery,
+    Table,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    case,
+    func,
+    literal,
+    select,
+    union_all,
+)
 
-from app.database import get_table, match_any
+from app.database import get_table
 from app.study.models import GameResult, ReviewLog, WritingAttempt
 
 REVIEW_XP = 1
@@ -15,8 +28,13 @@ CHARACTER_XP = 3
 MAX_GAME_XP = 20
 
 
-def select_xp_events(user_id: UUID, local_dates: Collection[date]) -> Subquery:
-    """Select a row for each card, game and character studied on `local_dates`.
+OWNER_ID = bindparam("owner_id", type_=Uuid())
+LOCAL_DATES = bindparam("local_dates", type_=ARRAY(Date()))
+
+
+@cache
+def select_xp_events() -> Subquery:
+    """Select a row for each card, game and character that OWNER_ID studied on LOCAL_DATES.
 
     The columns are `local_date`, `at`, `xp`, `kind` (new_card, review, game or character) and
     `subject` (the card id, game name or character).
@@ -24,7 +42,7 @@ def select_xp_events(user_id: UUID, local_dates: Collection[date]) -> Subquery:
 
     def match_live_rows(table: Table) -> ColumnElement[bool]:
         return and_(
-            table.c.user_id == user_id, match_any(table.c.local_date, local_dates), ~table.c.deleted
+            table.c.user_id == OWNER_ID, table.c.local_date == any_(LOCAL_DATES), ~table.c.deleted
         )
 
     logs, games, attempts = get_table(ReviewLog), get_table(GameResult), get_table(WritingAttempt)
