@@ -24,7 +24,8 @@ const listLevelOptions = lang => [
 const DictionaryScreen = ({navigation}) => {
   const {targets} = useSettings();
   const {saveSearch} = useSearchHistory();
-  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_TITLE_WIDTH;
   const [text, setText] = useState('');
   const [{lang, level}, setFilter] = useState({lang: targets[0], level: null});
   const query = normalizeText(text);
