@@ -1,9 +1,10 @@
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, File
+from fastapi import APIRouter, Depends, File
 
 from app.auth.dependencies import CurrentUser
+from app.concurrency import ConcurrencyLimit
 from app.dependencies import SessionDep
 from app.errors import ApiError
 from app.rate_limits.service import RateLimit, enforce_rate_limit
@@ -20,7 +21,11 @@ SPEECH_SCORE_LIMIT = RateLimit("speech_score", 150, timedelta(minutes=10))
 router = APIRouter(tags=["speech"])
 
 
-@router.post("/speech/score", max_body_size=MAX_SPEECH_BODY_BYTES)
+@router.post(
+    "/speech/score",
+    max_body_size=MAX_SPEECH_BODY_BYTES,
+    dependencies=[Depends(ConcurrencyLimit("speech_score", 2))],
+)
 def score_speech(
     body: Annotated[SpeechScoreRequest, File()], user: CurrentUser, session: SessionDep
 ) -> SpeechScoreResponse:
