@@ -1,12 +1,21 @@
 from collections.abc import Callable
 
 from celery import Celery
+from celery.beat import PersistentScheduler, ScheduleEntry
 from celery.schedules import crontab
+from kombu import Producer
 from sqlalchemy import Engine
 from sqlmodel import Session
 
 from app.database import ENGINE_OPTIONS, create_session
 from app.settings import Settings
+
+
+class ReconnectingScheduler(PersistentScheduler):
+    """Sends through the producer pool. Beat's own producer stays closed after a broker outage."""
+
+    def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
+        super().apply_entry(entry)
 
 
 def create_job_queue(settings: Settings) -> Celery:
@@ -16,6 +25,7 @@ def create_job_queue(settings: Settings) -> Celery:
         timezone="UTC",
         task_acks_late=True,
         task_ignore_result=True,
+        beat_scheduler="app.job_queue:ReconnectingScheduler",
         broker_connection_max_retries=None,
         broker_transport_options={} if settings.broker_url else ENGINE_OPTIONS,
         # The database broker does not redeliver the messages that a killed worker had prefetched.
