@@ -8,8 +8,10 @@ from app.clock import get_current_time
 from app.database import get_table
 from app.oauth.models import OAuthCode, OAuthRequest
 from app.rate_limits.models import RateLimitWindow
+from app.users.models import AccountTombstone
 
 EXPIRING_MODELS: tuple[type[SQLModel], ...] = (
+    AccountTombstone,
     AuthSession,
     EditorSession,
     OAuthCode,

@@ -10,8 +10,9 @@ from app.auth.models import AuthSession
 from app.auth.schemas import SignInResponse
 from app.clock import get_current_time
 from app.errors import ApiError
+from app.hashing import hash_text
 from app.settings import Settings
-from app.users.models import User
+from app.users.models import AccountTombstone, User
 from app.users.schemas import Account
 from app.users.service import AccountDeletedError
 
@@ -69,7 +70,9 @@ def authenticate_token(
         .where(User.id == UUID(claims["sub"]))
     ).first()
     if row is None:
-        raise AccountDeletedError
+        # account_deleted erases the phone's copy, so it needs proof of a deletion.
+        tombstone = session.get(AccountTombstone, hash_text(claims["sub"]))
+        raise AccountDeletedError if tombstone else InvalidTokenError
     user, auth_session = row
     if auth_session is None:
         raise InvalidTokenError

@@ -33,3 +33,13 @@ class User(SQLModel, table=True):
 
     def has_premium(self) -> bool:
         return self.premium_until is not None and self.premium_until > get_current_time()
+
+
+class AccountTombstone(SQLModel, table=True):
+    """Tells a deleted account from one that is missing because a backup was restored."""
+
+    __tablename__ = "account_tombstones"
+
+    user_id_hash: str = Field(primary_key=True)
+    # When the account's last token expires.
+    expires_at: datetime

@@ -69,3 +69,9 @@ def test_old_token_does_not_open_a_new_account_with_the_same_address(client, cre
     client.delete("/account")
     create_client("learner@example.com")
     assert get_error(client.get("/account")) == (401, "account_deleted")
+
+
+def test_account_missing_after_a_restore_is_not_reported_as_deleted(client, session):
+    session.delete(session.get(User, client.user_id))
+    session.commit()
+    assert get_error(client.get("/account")) == (401, "invalid_token")
