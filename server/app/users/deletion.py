@@ -12,7 +12,7 @@ def delete_user(session: Session, user: User) -> None:
     """Delete `user`. Foreign keys cascade to every row but those keyed by e-mail address."""
     lock_user(session, user)
     expires_at = get_current_time() + SESSION_LIFETIME
-    session.add(AccountTombstone(user_id_hash=hash_text(str(user.id)), expires_at=expires_at))
+    session.add(AccountTombstone(key=hash_text(str(user.id)), expires_at=expires_at))
     session.exec(delete(SignInCode).where(col(SignInCode.email) == user.auth_id))
     session.exec(delete(User).where(col(User.id) == user.id))
     session.commit()

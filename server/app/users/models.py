@@ -40,6 +40,7 @@ class AccountTombstone(SQLModel, table=True):
 
     __tablename__ = "account_tombstones"
 
-    user_id_hash: str = Field(primary_key=True)
+    # A digest, so that the table holds no user id.
+    key: str = Field(primary_key=True)
     # When the account's last token expires.
     expires_at: datetime

@@ -11,7 +11,7 @@ down_revision = "0006"
 def upgrade() -> None:
     op.create_table(
         "account_tombstones",
-        sa.Column("user_id_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.PrimaryKeyConstraint("user_id_hash"),
+        sa.PrimaryKeyConstraint("key"),
     )
