@@ -1,14 +1,14 @@
-"""Scores each speaker with a model and margins that were fitted on the other speakers.
+"""Scores each speaker with a model and thresholds that were fitted on the other speakers.
 
-Also writes the margins of the model trained on all speakers.
+Also writes the thresholds of the model trained on all speakers.
 """
 
 import argparse
 from pathlib import Path
 
 from app.speech.recognition import Recognizer
-from app.speech.scoring import MARGINS_FILE_NAME
-from training.calibration import calibrate_margins
+from app.speech.scoring import THRESHOLDS_FILE_NAME
+from training.calibration import calibrate_thresholds
 from training.metrics import measure_trial
 from training.model_directories import get_model_directory
 from training.recordings import group_by_speaker, list_recordings
@@ -16,7 +16,7 @@ from training.report import format_report
 from training.trials import Trial, run_trials
 
 
-def pool_trials(
+def pool_calibration_trials(
     trials_by_speaker: dict[str, list[Trial]], held_out_speaker: str | None
 ) -> list[Trial]:
     return [
@@ -24,6 +24,7 @@ def pool_trials(
         for speaker, trials in trials_by_speaker.items()
         if speaker != held_out_speaker
         for trial in trials
+        if not trial.is_truncated
     ]
 
 
@@ -39,16 +40,24 @@ def main() -> None:
         recognizer = Recognizer(get_model_directory(arguments.models_directory, speaker))
         trials_by_speaker[speaker] = run_trials(recordings, recognizer)
 
-    measurements_by_speaker = {}
+    all_measurements, complete_measurements = {}, {}
     for speaker, trials in trials_by_speaker.items():
-        margins = calibrate_margins(pool_trials(trials_by_speaker, speaker))
-        print(f"Margins without {speaker}: {margins}")
-        measurements_by_speaker[speaker] = [measure_trial(trial, margins) for trial in trials]
-    print(format_report(measurements_by_speaker))
+        thresholds = calibrate_thresholds(pool_calibration_trials(trials_by_speaker, speaker))
+        print(f"Thresholds without {speaker}: {thresholds}")
+        all_measurements[speaker] = [measure_trial(trial, thresholds) for trial in trials]
+        complete_measurements[speaker] = [
+            measure_trial(trial, thresholds) for trial in trials if not trial.is_truncated
+        ]
+    print(f"\nWithout truncated recordings:\n{format_report(complete_measurements)}")
+    print(f"\nAll recordings:\n{format_report(all_measurements)}")
 
-    margins = calibrate_margins(pool_trials(trials_by_speaker, held_out_speaker=None))
+    thresholds = calibrate_thresholds(
+        pool_calibration_trials(trials_by_speaker, held_out_speaker=None)
+    )
     output_directory = get_model_directory(arguments.models_directory, held_out_speaker=None)
-    (output_directory / MARGINS_FILE_NAME).write_text(margins.model_dump_json(indent=2) + "\n")
+    (output_directory / THRESHOLDS_FILE_NAME).write_text(
+        thresholds.model_dump_json(indent=2) + "\n"
+    )
 
 
 if __name__ == "__main__":

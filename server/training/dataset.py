@@ -17,10 +17,13 @@ from training import acoustics
 from training.audio_files import read_audio_file
 from training.contours import generate_pitch_track
 from training.noise import generate_non_speech
-from training.recordings import Recording
+from training.recordings import Recording, group_by_speaker
+from training.voice_conversion import generate_voices, measure_speaker_pitch
 
 TRAINING_SEED = 1
+CONVERSION_SEED = 3
 VARIANTS_PER_RECORDING = 5
+CONVERTED_VOICES_PER_RECORDING = 3
 NON_SPEECH_CLIP_COUNT = 2500
 GENERATED_CONTOURS_PER_TONE = 8000
 
@@ -46,12 +49,23 @@ class Dataset:
         )
 
 
-def build_dataset(recordings: Sequence[Recording], executor: Executor) -> Dataset:
+def build_datasets(recordings: list[Recording], executor: Executor) -> tuple[Dataset, Dataset]:
+    """Return the datasets of the recorded and of the converted voices."""
     generated_part = executor.submit(build_generated_examples)
-    parts = [
-        *executor.map(build_recorded_examples, recordings, chunksize=32),
-        generated_part.result(),
-    ]
+    recorded_parts = executor.map(build_recorded_examples, recordings, chunksize=32)
+    pitches_by_speaker = {
+        speaker: measure_speaker_pitch(speaker_recordings)
+        for speaker, speaker_recordings in group_by_speaker(recordings).items()
+    }
+    pitches_hz = [pitches_by_speaker[recording.speaker] for recording in recordings]
+    converted_parts = executor.map(build_converted_examples, recordings, pitches_hz, chunksize=32)
+    return (
+        _merge_datasets([*recorded_parts, generated_part.result()]),
+        _merge_datasets([*converted_parts, generated_part.result()]),
+    )
+
+
+def _merge_datasets(parts: Sequence[Dataset]) -> Dataset:
     return Dataset(
         list(chain.from_iterable(part.syllable_examples for part in parts)),
         list(chain.from_iterable(part.tone_examples for part in parts)),
@@ -61,11 +75,28 @@ def build_dataset(recordings: Sequence[Recording], executor: Executor) -> Datase
 def build_recorded_examples(recording: Recording) -> Dataset:
     generator = recording.create_generator(TRAINING_SEED)
     samples = read_audio_file(recording.path)
-    variants = (_augment_waveform(samples, generator) for _ in range(VARIANTS_PER_RECORDING))
+    variants = (
+        acoustics.change_speed(samples, 2 ** generator.uniform(-0.25, 0.25))
+        for _ in range(VARIANTS_PER_RECORDING)
+    )
+    return _build_variant_examples(recording, variants, generator)
+
+
+def build_converted_examples(recording: Recording, speaker_pitch_hz: float) -> Dataset:
+    generator = recording.create_generator(CONVERSION_SEED)
+    samples = read_audio_file(recording.path)
+    variants = generate_voices(samples, speaker_pitch_hz, CONVERTED_VOICES_PER_RECORDING, generator)
+    return _build_variant_examples(recording, variants, generator)
+
+
+def _build_variant_examples(
+    recording: Recording, variants: Iterable[FloatArray], generator: np.random.Generator
+) -> Dataset:
+    clips = (_add_random_room(samples, generator) for samples in variants)
     pinyin, speaker = recording.pinyin, recording.speaker
 
     syllable_examples, tone_examples = [], []
-    for features in _extract_voiced_features(variants):
+    for features in _extract_voiced_features(clips):
         spectrogram = features.spectrogram.astype(np.float16)
         syllable_examples.append(Example(spectrogram, SYLLABLES.index(pinyin.syllable), speaker))
         if pinyin.tone in FULL_TONES:
@@ -98,8 +129,7 @@ def _extract_voiced_features(clips: Iterable[FloatArray]) -> list[ClipFeatures]:
     return features
 
 
-def _augment_waveform(samples: FloatArray, generator: np.random.Generator) -> FloatArray:
-    samples = acoustics.change_speed(samples, 2 ** generator.uniform(-0.25, 0.25))
+def _add_random_room(samples: FloatArray, generator: np.random.Generator) -> FloatArray:
     if generator.random() < 0.85:
         samples = acoustics.add_pauses(samples, generator.uniform(0.1, 0.25), 0.2)
     if generator.random() < 0.65:

@@ -6,7 +6,7 @@ from pathlib import Path
 import numpy as np
 
 from app.speech.recognition import WEIGHTS_DIRECTORY, Recognizer
-from app.speech.scoring import load_margins
+from app.speech.scoring import load_thresholds
 from training.metrics import measure_trial
 from training.noise import generate_non_speech
 from training.recordings import group_by_speaker, list_recordings
@@ -29,10 +29,10 @@ def main() -> None:
     parser.add_argument("recordings_directory", type=Path)
     arguments = parser.parse_args()
 
-    recognizer, margins = Recognizer(WEIGHTS_DIRECTORY), load_margins(WEIGHTS_DIRECTORY)
+    recognizer, thresholds = Recognizer(WEIGHTS_DIRECTORY), load_thresholds(WEIGHTS_DIRECTORY)
     recordings_by_speaker = group_by_speaker(list_recordings(arguments.recordings_directory))
     measurements_by_speaker = {
-        speaker: [measure_trial(trial, margins) for trial in run_trials(recordings, recognizer)]
+        speaker: [measure_trial(trial, thresholds) for trial in run_trials(recordings, recognizer)]
         for speaker, recordings in recordings_by_speaker.items()
     }
     print(format_report(measurements_by_speaker))

@@ -1,4 +1,4 @@
-"""Fits both networks on one core and exports them to ONNX."""
+"""Fits the networks on one core and exports them to ONNX."""
 
 from collections.abc import Callable, Sequence
 from pathlib import Path
@@ -8,13 +8,9 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from app.speech.recognition import (
-    MODEL_INPUT_NAME,
-    SYLLABLE_MODEL_FILE_NAME,
-    TONE_MODEL_FILE_NAME,
-)
+from app.speech.recognition import MODEL_INPUT_NAME
 from training.contour_augmentation import augment_contours
-from training.dataset import TRAINING_SEED, Dataset, Example
+from training.dataset import TRAINING_SEED, Example
 from training.networks import SyllableNetwork, create_tone_network
 from training.spectrogram_augmentation import augment_spectrograms
 
@@ -26,20 +22,18 @@ WEIGHT_DECAY = 0.05
 LABEL_SMOOTHING = 0.05
 
 
-def train_syllable_model(dataset: Dataset, output_directory: Path) -> None:
+def train_syllable_model(examples: Sequence[Example], output_path: Path, time_stride: int) -> None:
     torch.manual_seed(TRAINING_SEED)
-    network = SyllableNetwork()
-    fit_network(network, dataset.syllable_examples, SYLLABLE_STEP_COUNT, augment_spectrograms)
-    export_network(
-        network, dataset.syllable_examples[0], output_directory / SYLLABLE_MODEL_FILE_NAME
-    )
+    network = SyllableNetwork(time_stride)
+    fit_network(network, examples, SYLLABLE_STEP_COUNT, augment_spectrograms)
+    export_network(network, examples[0], output_path)
 
 
-def train_tone_model(dataset: Dataset, output_directory: Path) -> None:
+def train_tone_model(examples: Sequence[Example], output_path: Path) -> None:
     torch.manual_seed(TRAINING_SEED)
     network = create_tone_network()
-    fit_network(network, dataset.tone_examples, TONE_STEP_COUNT, augment_contours)
-    export_network(network, dataset.tone_examples[0], output_directory / TONE_MODEL_FILE_NAME)
+    fit_network(network, examples, TONE_STEP_COUNT, augment_contours)
+    export_network(network, examples[0], output_path)
 
 
 def fit_network(

@@ -7,21 +7,10 @@ from pypinyin.style.bopomofo import converter
 
 from app.speech.pinyin import SYLLABLES
 from training.audio_files import encode_clip, read_audio_file
-from training.phonology import split_syllable
 
 SPEAKERS_BY_FILE_NAME = {"3.ogg": "gcin-liu", "5.ogg": "gcin-lo"}
 DIRECTORY_SUFFIXES_BY_TONE = {1: "", 2: "2", 3: "3", 4: "4", 5: "1"}
 ZHUYIN_NEUTRAL_TONE_MARK = "˙"
-
-# This speaker's clips stop after about 0.3 s, before a closing glide or nasal: "an", "ai" and "ao"
-# are all recorded as "a". Only the finals that end in their main vowel are complete.
-TRUNCATED_SPEAKER = "gcin-lo"
-OPEN_FINALS = {"a", "ia", "ua", "o", "uo", "io", "e", "ie", "ve", "i", "u", "v", "apical"}
-
-
-def is_recording_complete(speaker: str, syllable: str) -> bool:
-    _, final = split_syllable(syllable)
-    return speaker != TRUNCATED_SPEAKER or final in OPEN_FINALS
 
 
 def import_syllable(syllable: str, source_directory: Path, recordings_directory: Path) -> None:
@@ -29,7 +18,7 @@ def import_syllable(syllable: str, source_directory: Path, recordings_directory:
     for tone, suffix in DIRECTORY_SUFFIXES_BY_TONE.items():
         for file_name, speaker in SPEAKERS_BY_FILE_NAME.items():
             source_path = source_directory / f"{zhuyin}{suffix}" / file_name
-            if source_path.exists() and is_recording_complete(speaker, syllable):
+            if source_path.exists():
                 output_path = recordings_directory / speaker / f"{syllable}{tone}.wav"
                 output_path.parent.mkdir(parents=True, exist_ok=True)
                 output_path.write_bytes(encode_clip(read_audio_file(source_path), "wav"))

@@ -18,18 +18,18 @@ HIDDEN_CHANNEL_COUNT = 96
 class SyllableNetwork(nn.Module):
     """Scores a syllable as its initial plus its final, so syllables share their parts' examples."""
 
-    def __init__(self) -> None:
+    def __init__(self, time_stride: int) -> None:
         super().__init__()
         self.encoder = nn.Sequential(
             _create_2d_block(1, 16, kernel_size=5, stride=(2, 2)),
-            _create_2d_block(16, 32, kernel_size=3, stride=(2, 1)),
+            _create_2d_block(16, 32, kernel_size=3, stride=(2, time_stride)),
             _create_2d_block(32, 32, kernel_size=3, stride=(1, 1)),
             nn.MaxPool2d((2, 1)),
             nn.Flatten(1, 2),
             _create_1d_block(32 * MEL_BAND_COUNT // 8, HIDDEN_CHANNEL_COUNT),
         )
         self.position_embedding = nn.Parameter(
-            torch.zeros(HIDDEN_CHANNEL_COUNT, SPECTROGRAM_FRAME_COUNT // 2)
+            torch.zeros(HIDDEN_CHANNEL_COUNT, SPECTROGRAM_FRAME_COUNT // (2 * time_stride))
         )
         self.residual_blocks = nn.ModuleList(
             _create_1d_block(HIDDEN_CHANNEL_COUNT, HIDDEN_CHANNEL_COUNT, dilation=dilation)
@@ -71,7 +71,7 @@ def create_tone_network() -> nn.Module:
         nn.Flatten(),
         nn.Dropout(0.2),
         nn.Linear(48 * CONTOUR_POINT_COUNT // 4, 64),
-        nn.ReLU(),
+        nn.ReLU(inplace=True),
         nn.Linear(64, len(FULL_TONES)),
     )
 
@@ -82,7 +82,7 @@ def _create_1d_block(
     return nn.Sequential(
         nn.Conv1d(input_count, output_count, 3, stride, dilation, dilation, bias=False),
         nn.BatchNorm1d(output_count),
-        nn.ReLU(),
+        nn.ReLU(inplace=True),
     )
 
 
@@ -92,6 +92,6 @@ def _create_2d_block(
     block = nn.Sequential(
         nn.Conv2d(input_count, output_count, kernel_size, stride, kernel_size // 2, bias=False),
         nn.BatchNorm2d(output_count),
-        nn.ReLU(),
+        nn.ReLU(inplace=True),
     )
     return block.to(memory_format=torch.channels_last)

@@ -8,6 +8,7 @@ from pathlib import Path
 import numpy as np
 
 from app.speech.pinyin import FULL_TONES, NEUTRAL_TONE, SYLLABLES, Pinyin
+from training.phonology import split_syllable
 
 logger = logging.getLogger(__name__)
 
@@ -17,12 +18,22 @@ PINYIN_BY_FILE_STEM = {
     for tone in (*FULL_TONES, NEUTRAL_TONE)
 }
 
+# This speaker's clips stop after about 0.3 s, before a closing glide or nasal: "an", "ai" and "ao"
+# are all recorded as "a". Only the finals that end in their main vowel are complete.
+TRUNCATED_SPEAKER = "gcin-lo"
+OPEN_FINALS = {"a", "ia", "ua", "o", "uo", "io", "e", "ie", "ve", "i", "u", "v", "apical"}
+
 
 @dataclass(frozen=True)
 class Recording:
     path: Path
     speaker: str
     pinyin: Pinyin
+
+    @property
+    def is_truncated(self) -> bool:
+        _, final = split_syllable(self.pinyin.syllable)
+        return self.speaker == TRUNCATED_SPEAKER and final not in OPEN_FINALS
 
     def create_generator(self, seed: int) -> np.random.Generator:
         """Return a generator that depends only on `seed` and the recording's name."""

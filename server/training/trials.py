@@ -27,12 +27,17 @@ class Trial:
     """`recognition` is None when the clip was rejected as silence or noise."""
 
     spoken: Pinyin
+    is_truncated: bool
     recognition: Recognition | None
 
 
 def run_trials(recordings: Sequence[Recording], recognizer: Recognizer) -> list[Trial]:
     return [
-        Trial(recording.pinyin, recognize_through_aac(_simulate_room(recording), recognizer))
+        Trial(
+            recording.pinyin,
+            recording.is_truncated,
+            recognize_through_aac(_simulate_room(recording), recognizer),
+        )
         for recording in recordings
         if recording.pinyin.tone in FULL_TONES
     ]

@@ -1,4 +1,4 @@
-"""The inputs of the two networks. Training imports this module, so a change needs new weights."""
+"""The inputs of the networks. Training imports this module, so a change needs new weights."""
 
 from dataclasses import dataclass
 

@@ -6,17 +6,16 @@ from typing import Literal
 
 from pydantic import BaseModel
 
-from app.speech.framing import FloatArray
 from app.speech.pinyin import FULL_TONES, NEUTRAL_TONE, SYLLABLES, Pinyin
 from app.speech.recognition import Recognition
 
-MARGINS_FILE_NAME = "margins.json"
+THRESHOLDS_FILE_NAME = "thresholds.json"
 
 Score = Literal[0, 50, 100]
 
 
-class Margins(BaseModel):
-    """How far the expected class may trail the best one. Higher values are more lenient."""
+class Thresholds(BaseModel):
+    """The minimum log-probability of the expected class. Lower values are more lenient."""
 
     syllable: float
     tone: float
@@ -28,30 +27,34 @@ class ScoredTranscription:
     heard: Pinyin
 
 
-def load_margins(weights_directory: Path) -> Margins:
-    return Margins.model_validate_json((weights_directory / MARGINS_FILE_NAME).read_bytes())
+def load_thresholds(weights_directory: Path) -> Thresholds:
+    return Thresholds.model_validate_json((weights_directory / THRESHOLDS_FILE_NAME).read_bytes())
 
 
 def score_recognition(
-    recognition: Recognition, expected: Pinyin, margins: Margins
+    recognition: Recognition, expected: Pinyin, thresholds: Thresholds
 ) -> ScoredTranscription:
     heard = Pinyin(
-        _transcribe_syllable(recognition.syllable_distances, expected.syllable, margins.syllable),
-        _transcribe_tone(recognition.tone_distances, expected.tone, margins.tone),
+        _transcribe_syllable(recognition, expected.syllable, thresholds.syllable),
+        _transcribe_tone(recognition, expected.tone, thresholds.tone),
     )
     if heard.syllable != expected.syllable:
         return ScoredTranscription(0, heard)
     return ScoredTranscription(100 if heard.tone == expected.tone else 50, heard)
 
 
-def _transcribe_syllable(distances: FloatArray, expected_syllable: str, margin: float) -> str:
-    if distances[SYLLABLES.index(expected_syllable)] <= margin:
+def _transcribe_syllable(recognition: Recognition, expected_syllable: str, threshold: float) -> str:
+    log_probabilities = recognition.syllable_log_probabilities
+    if log_probabilities[SYLLABLES.index(expected_syllable)] >= threshold:
         return expected_syllable
-    return SYLLABLES[distances.argmin()]
+    return SYLLABLES[log_probabilities.argmax()]
 
 
-def _transcribe_tone(distances: FloatArray, expected_tone: int, margin: float) -> int:
+def _transcribe_tone(recognition: Recognition, expected_tone: int, threshold: float) -> int:
     # The neutral tone has no contour of its own, so every contour matches it.
-    if expected_tone == NEUTRAL_TONE or distances[FULL_TONES.index(expected_tone)] <= margin:
+    if expected_tone == NEUTRAL_TONE:
         return expected_tone
-    return FULL_TONES[distances.argmin()]
+    log_probabilities = recognition.tone_log_probabilities
+    if log_probabilities[FULL_TONES.index(expected_tone)] >= threshold:
+        return expected_tone
+    return FULL_TONES[log_probabilities.argmax()]

@@ -6,14 +6,14 @@ from app.speech.pinyin import Pinyin
 from app.speech.pitch_curve import build_pitch_curve
 from app.speech.recognition import WEIGHTS_DIRECTORY, Recognizer
 from app.speech.schemas import SpeechScoreResponse
-from app.speech.scoring import Margins, load_margins, score_recognition
+from app.speech.scoring import Thresholds, load_thresholds, score_recognition
 
 
 def score_clip(clip: bytes, expected: Pinyin) -> SpeechScoreResponse:
     """Score `clip`, or raise UndecodableClipError, ClipTooLongError or NoSpeechError."""
     features = extract_features(decode_clip(clip))
-    recognizer, margins = _load_model()
-    transcription = score_recognition(recognizer.classify_features(features), expected, margins)
+    recognizer, thresholds = _load_model()
+    transcription = score_recognition(recognizer.classify_features(features), expected, thresholds)
     return SpeechScoreResponse(
         score=transcription.score,
         heard_syllable=transcription.heard.syllable,
@@ -23,5 +23,5 @@ def score_clip(clip: bytes, expected: Pinyin) -> SpeechScoreResponse:
 
 
 @cache
-def _load_model() -> tuple[Recognizer, Margins]:
-    return Recognizer(WEIGHTS_DIRECTORY), load_margins(WEIGHTS_DIRECTORY)
+def _load_model() -> tuple[Recognizer, Thresholds]:
+    return Recognizer(WEIGHTS_DIRECTORY), load_thresholds(WEIGHTS_DIRECTORY)
