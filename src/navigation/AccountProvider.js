@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import {useEffect} from 'react';
 import ErrorState from '../components/ErrorState';
 import Screen from '../components/Screen';
+import Skeleton from '../components/Skeleton';
 import {PurchaseObserver} from '../features/paywall';
 import {AccountContext} from '../hooks/useAccount';
 import {useDateChange} from '../hooks/useDateChange';
@@ -72,8 +73,10 @@ const AccountProvider = ({userId, children}) => {
   if (!account) {
     return (
       <Screen>
-        {error && (
+        {error ? (
           <ErrorState error={{code: 'storage_unavailable'}} onRetry={refetch} />
+        ) : (
+          <Skeleton heights={[54, 216, 106]} />
         )}
       </Screen>
     );

@@ -107,10 +107,10 @@ const PaceReport = ({header, lang, pace, onEdit}) => {
       }>
       <Hero title={strings.formatExamTitle(formatLevel(lang, exam.level))}>
         <Text variant="title" size={42} color="onAccent">
-          {Math.max(0, dayCount)}
+          {Math.abs(dayCount)}
         </Text>
         <Text size={15} color="onAccent">
-          {strings.formatDaysLeft(exam.date)}
+          {strings.formatDayCountCaption(dayCount, exam.date)}
         </Text>
       </Hero>
       <ListCard>

@@ -30,8 +30,8 @@ export default {
   },
   formatCalculate: localDate =>
     `Тооцоолох · ${calendarStrings.formatDay(localDate)}`,
-  formatDaysLeft: localDate =>
-    `өдөр үлдлээ\n${calendarStrings.formatDay(localDate)}`,
+  formatDayCountCaption: (dayCount, localDate) =>
+    `${dayCount < 0 ? 'өдрийн өмнө' : 'өдөр үлдлээ'}\n${calendarStrings.formatDay(localDate)}`,
   formatExamTitle: level => `${level} шалгалт`,
   formatLevelRange: (firstLevel, lastLevel) =>
     `${firstLevel} – ${lastLevel} түвшний үзээгүй үгсийг тооцсон.`,
