@@ -66,7 +66,11 @@ test('hub, tile games and result', async ({page}) => {
   await captureScreen(page, 'games/result');
   await pressButton(page, 'Хуваалцах');
   await captureScreen(page, 'games/share');
-  await pressButton(page, 'Хаах');
+  await pressButton(page, /^Найзууддаа нийтлэх/);
+  await captureScreen(page, 'games/post-form');
+  await pressButton(page, 'Нийтлэх');
+  await expect(getText(page, 'Амжилттай нийтэллээ')).toBeVisible();
+  await captureScreen(page, 'games/posted');
   await pressButton(page, 'Дуусгах');
 
   await openGame(page, 'Ой тогтоолт');

@@ -29,7 +29,7 @@ test('text reels and the daily limit', async ({page}) => {
   await captureScreen(page, 'reels/culture');
 });
 
-test('loading, offline and empty', async ({page}) => {
+test('loading, offline, empty and the end of the feed', async ({page}) => {
   const pendingRoute = new Promise(resolve =>
     page.route(FEED_URL, resolve, {times: 1}),
   );
@@ -46,6 +46,18 @@ test('loading, offline and empty', async ({page}) => {
   );
   await selectTag(page, 'Соёл');
   await captureScreen(page, 'reels/empty');
+  await page.route(FEED_URL, async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    await route.fulfill({
+      response,
+      json: {...json, reels: json.reels.slice(0, 1), nextCursor: null},
+    });
+  });
+  await selectTag(page, 'Зөвлөгөө');
+  await captureScreen(page, 'reels/end', () =>
+    pressButton(page, 'Дараагийн рийл'),
+  );
 });
 
 test('every starter reel fits a 320×568 screen', async ({page}) => {
@@ -73,7 +85,6 @@ test('every starter reel fits a 320×568 screen', async ({page}) => {
   }
   expect(titles.size).toBeGreaterThanOrEqual(90);
   await expect(getText(page, 'Бүгдийг нь үзлээ!')).toBeInViewport();
-  await page.screenshot({path: 'screenshots/reels/end.320-light.png'});
 });
 
 test('video', async ({page, secondPage: editorPage}) => {
@@ -86,13 +97,15 @@ test('video', async ({page, secondPage: editorPage}) => {
   await openReels(page, {isPremium: true});
   await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
   await captureScreen(page, 'reels/video');
-  await pressButton(page, 'Видео түр зогсоох');
-  await getButton(page, 'Видео тоглуулах').waitFor();
-  await page.screenshot({path: 'screenshots/reels/video-paused.390-light.png'});
-  await page.route(`${API_URL}/reels/*/video?*`, route => route.abort());
-  await page.locator('video').evaluate(video => {
-    video.src += '&reload';
+  await captureScreen(page, 'reels/video-paused', async () => {
+    await pressButton(page, 'Видео түр зогсоох');
+    await getButton(page, 'Видео тоглуулах').waitFor();
   });
-  await getButton(page, 'Дахин оролдох').waitFor();
-  await page.screenshot({path: 'screenshots/reels/video-error.390-light.png'});
+  await page.route(`${API_URL}/reels/*/video?*&reload`, route => route.abort());
+  await captureScreen(page, 'reels/video-error', async () => {
+    await page.locator('video').evaluate(video => {
+      video.src += '&reload';
+    });
+    await getButton(page, 'Дахин оролдох').waitFor();
+  });
 });

@@ -67,6 +67,9 @@ test('progress, exam pace and backlog', async ({page}) => {
   await selectRadio(page, 'HSK 6');
   await pressButton(page, /^Тооцоолох/);
   await captureScreen(page, 'tools/exam-unreachable');
+  await pressButton(page, 'Шалгалтаа өөрчлөх');
+  await pressButton(page, 'Шалгалтыг хасах');
+  await captureScreen(page, 'tools/exam-remove');
 });
 
 test('empty progress, level check, known word and report', async ({page}) => {
@@ -114,7 +117,9 @@ test('practice modes and the text reader', async ({page}) => {
   await openTab(page, 'Багц');
   await pressButton(page, /^Мэдээ/);
   await captureScreen(page, 'tools/practice-deck');
-  await pressButton(page, 'Дасгал');
+  await pressButton(page, 'Багцаа давтах');
+  await captureScreen(page, 'review/empty');
+  await pressButton(page, 'Дасгал хийх');
   await captureScreen(page, 'tools/practice-modes');
   await pressButton(page, /^Утгаар нь санах/);
   await captureScreen(page, 'tools/practice-meaning');

@@ -4,11 +4,18 @@ const VIEWPORTS = [
 ];
 const ANIMATION_DURATION_MS = 500;
 
-/** Saves the current screen, dark and light at both sizes, as screenshots/<name>.<variant>.png. */
-export const captureScreen = async (page, name) => {
+/**
+ * Saves the current screen, dark and light at both sizes, as screenshots/<name>.<variant>.png.
+ * `enterState` runs at each size, for a state that a resize resets.
+ */
+export const captureScreen = async (page, name, enterState) => {
   await page.mouse.move(0, 0);
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    if (enterState) {
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await enterState();
+    }
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({colorScheme});
       await page.waitForTimeout(ANIMATION_DURATION_MS);
