@@ -10,7 +10,7 @@ from training.spectrogram_augmentation import generate_curves
 def augment_contours(contours: Tensor) -> Tensor:
     batch_size = len(contours)
     pitch, slope, periodicity, level, duration, register = contours.unbind(dim=1)
-    range_factors = torch.empty(batch_size, 1).uniform_(-0.6, 0.35).exp()
+    range_factors = torch.empty(batch_size, 1).uniform_(-0.4, 0.35).exp()
     channels = [
         pitch * range_factors,
         slope * range_factors + 0.05 * torch.randn_like(slope),

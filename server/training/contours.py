@@ -19,9 +19,9 @@ TONE_VARIANTS = {
         ((3.2, 2.6, 2.4, 2.6, 3.2, 3.7), 0.34),
     ],
     3: [
-        ((2.4, 1.5, 1.0, 1.2, 2.3, 3.3), 0.52),
+        ((2.6, 1.6, 1.0, 1.1, 2.0, 3.1), 0.58),
         ((2.4, 1.6, 1.0, 1.0, 1.5, 2.1), 0.46),
-        ((2.8, 2.0, 1.3, 0.9, 0.8, 0.8), 0.30),
+        ((2.9, 2.3, 1.6, 1.0, 0.6, 0.5), 0.30),
         ((2.9, 2.5, 1.9, 1.3, 0.7, 0.3), 0.26),
     ],
     4: [
@@ -32,7 +32,7 @@ TONE_VARIANTS = {
 }
 CREAK_PROBABILITIES = {1: 0.02, 2: 0.08, 3: 0.55, 4: 0.3}
 # Decibels per semitone: a voice loses most level at the bottom of its range.
-LEVEL_SLOPE_RANGES = {1: (-0.5, 1), 2: (-0.8, 0.8), 3: (0, 2.5), 4: (0, 1.3)}
+LEVEL_SLOPE_RANGES = {1: (-0.5, 1), 2: (-0.8, 0.8), 3: (0.6, 2.5), 4: (0, 1.3)}
 # Mid-range pitch of men, women and children.
 VOICE_PITCHES_HZ = (125, 225, 280)
 VOICE_PROBABILITIES = (0.45, 0.45, 0.1)
