@@ -1,7 +1,7 @@
-import {mkdtempSync, symlinkSync} from 'node:fs';
+import {mkdtempSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {Database} from 'node-sqlite3-wasm';
+import {DatabaseSync} from '@photostructure/sqlite';
 import {prepareDatabase} from '../src/db/prepareDatabase';
 
 export const DICTIONARY_PATH = path.resolve(
@@ -12,18 +12,25 @@ export const DICTIONARY_PATH = path.resolve(
 export const createTemporaryPath = fileName =>
   path.join(mkdtempSync(path.join(tmpdir(), 'toti-')), fileName);
 
-// node-sqlite3-wasm locks a file by its path, even to read, so each process uses its own link.
-const linkedDictionaryPath = createTemporaryPath('dictionary.db');
-symlinkSync(DICTIONARY_PATH, linkedDictionaryPath);
-
-/** Opens real SQLite behind the methods of an expo-sqlite handle that the app uses. */
-export const openSqlite = filePath => {
-  const connection = new Database(filePath);
+/**
+ * Opens native SQLite behind the methods of an expo-sqlite handle that the app uses. As on a phone,
+ * temporary tables are in memory, each call prepares its statement, and rows are plain objects.
+ */
+export const openSqlite = (filePath = ':memory:') => {
+  const connection = new DatabaseSync(filePath);
+  connection.exec('PRAGMA temp_store = MEMORY');
+  const getAllAsync = async (sql, parameters = []) =>
+    connection
+      .prepare(sql)
+      .all(...[parameters].flat())
+      .map(row => ({...row}));
   return {
     execAsync: async sql => connection.exec(sql),
-    runAsync: async (sql, parameters) => connection.run(sql, parameters),
-    getAllAsync: async (sql, parameters) => connection.all(sql, parameters),
-    getFirstAsync: async (sql, parameters) => connection.get(sql, parameters),
+    runAsync: async (sql, parameters = []) =>
+      connection.prepare(sql).run(...[parameters].flat()),
+    getAllAsync,
+    getFirstAsync: async (sql, parameters) =>
+      (await getAllAsync(sql, parameters))[0] ?? null,
     closeAsync: async () => connection.close(),
     withTransactionAsync: async task => {
       connection.exec('BEGIN');
@@ -41,7 +48,7 @@ export const openSqlite = filePath => {
 /** Creates a migrated account database, in memory unless `filePath` is set. */
 export const createTestDatabase = async ({
   filePath,
-  dictionaryPath = linkedDictionaryPath,
+  dictionaryPath = DICTIONARY_PATH,
 } = {}) => {
   const database = openSqlite(filePath);
   await prepareDatabase(database, dictionaryPath);

@@ -1,8 +1,7 @@
-/** Inserts `rows`, each an array of column values, into a node-sqlite3-wasm `database`. */
+/** Inserts `rows`, each an array of column values, into `table`. */
 export const insertRows = (database, table, rows) => {
   const statement = database.prepare(
     `INSERT INTO ${table} VALUES (${rows[0].map(() => '?').join()})`,
   );
-  rows.forEach(row => statement.run(row));
-  statement.finalize();
+  rows.forEach(row => statement.run(...row));
 };

@@ -19,7 +19,7 @@ export const writeSearchTables = (database, entries) => {
           entry.lang,
           field,
           term,
-          isInfix,
+          Number(isInfix),
           entry.id,
           spelling,
           hskV3,
