@@ -1,7 +1,6 @@
-from collections.abc import Iterable
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Engine, Table, any_, func, literal
+from sqlalchemy import Engine, Table, Uuid, bindparam, func
 from sqlmodel import Session, SQLModel, create_engine, select
 
 POOL_SIZE = 20
@@ -12,6 +11,10 @@ ENGINE_OPTIONS: dict[str, Any] = {
     # Statement parameters hold e-mail addresses, which must stay out of logged errors.
     "hide_parameters": True,
 }
+
+# Building a statement takes longer than running it, so frequent ones are built once, with
+# parameters. This one is a user id. SQLAlchemy reserves the name user_id in INSERT and UPDATE.
+OWNER_ID = bindparam("owner_id", type_=Uuid())
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -29,8 +32,3 @@ def acquire_advisory_lock(session: Session, key: str) -> None:
 
 def get_table(model: type[SQLModel]) -> Table:
     return SQLModel.metadata.tables[str(model.__tablename__)]
-
-
-def match_any(column: ColumnElement[Any], values: Iterable[Any]) -> ColumnElement[bool]:
-    """Like `column.in_(values)`, with one array parameter in place of one parameter per value."""
-    return column == any_(literal(list(values), ARRAY(column.type)))

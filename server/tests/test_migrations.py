@@ -10,9 +10,10 @@ from app.auth.sessions import start_session
 from app.database import create_session
 from app.main import create_app
 from app.migrations import apply_migrations
+from app.progress.xp import NEW_CARD_XP
 from app.users.service import get_or_create_user
 from dev.databases import create_empty_database
-from tests.records import sync_records
+from tests.records import build_review_log, sync_records
 from tests.social import list_posts
 from tests.users.schema_rows import reflect_tables
 
@@ -48,14 +49,24 @@ def test_migrations_keep_every_row_and_column(restored_app):
     assert read_rows(engine, tables) == expected_rows
 
 
-def test_api_reads_the_migrated_account(restored_app):
+@pytest.fixture
+def migrated_client(restored_app):
     settings = restored_app.state.settings
     apply_migrations(settings.database_url)
     with create_session(restored_app.state.engine) as session:
         user = get_or_create_user(session, "learner@example.com")
         token = start_session(session, settings, user).token
-    client = TestClient(restored_app, headers={"Authorization": f"Bearer {token}"})
-    pulled_records = sync_records(client)["changes"].values()
-    assert sum(map(len, pulled_records)) == user.last_sequence > 0
-    assert len(list_posts(client)) == 4
-    assert client.get("/subscription").json()["subscription"]["status"] == "active"
+    return TestClient(restored_app, headers={"Authorization": f"Bearer {token}"})
+
+
+def test_api_reads_the_migrated_account(migrated_client):
+    response = sync_records(migrated_client)
+    assert sum(map(len, response["changes"].values())) == response["lastSequence"] > 0
+    assert len(list_posts(migrated_client)) == 4
+    assert migrated_client.get("/subscription").json()["subscription"]["status"] == "active"
+
+
+def test_recomputed_date_keeps_the_xp_of_its_migrated_new_card(migrated_client):
+    expected_xp = migrated_client.get("/account").json()["totalXp"] + NEW_CARD_XP
+    log = build_review_log("2026-03-02", cardId="zh00002")
+    assert sync_records(migrated_client, reviewLogs=[log])["user"]["totalXp"] == expected_xp

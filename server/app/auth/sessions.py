@@ -1,10 +1,12 @@
 """Session tokens: signed JWTs that refer to a revocable `AuthSession` row."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
-from sqlmodel import Session, and_, select
+from sqlmodel import Session, and_, bindparam, select
+from sqlmodel.sql.expression import Select
 
 from app.auth.models import AuthSession
 from app.auth.schemas import SignInResponse
@@ -50,6 +52,18 @@ def start_session(session: Session, settings: Settings, user: User) -> SignInRes
     return SignInResponse(token=token, user=Account.model_validate(user))
 
 
+@cache
+def select_user_with_session() -> Select[User, AuthSession]:
+    is_token_session = and_(
+        AuthSession.user_id == User.id, AuthSession.id == bindparam("session_id")
+    )
+    return (
+        select(User, AuthSession)
+        .outerjoin(AuthSession, is_token_session)
+        .where(User.id == bindparam("user_id"))
+    )
+
+
 def authenticate_token(
     session: Session, settings: Settings, token: str
 ) -> tuple[User, AuthSession]:
@@ -63,12 +77,8 @@ def authenticate_token(
         )
     except jwt.InvalidTokenError:
         raise InvalidTokenError from None
-    is_token_session = and_(AuthSession.user_id == User.id, AuthSession.id == UUID(claims["sid"]))
-    row = session.exec(
-        select(User, AuthSession)
-        .outerjoin(AuthSession, is_token_session)
-        .where(User.id == UUID(claims["sub"]))
-    ).first()
+    parameters = {"user_id": UUID(claims["sub"]), "session_id": UUID(claims["sid"])}
+    row = session.exec(select_user_with_session(), params=parameters).first()
     if row is None:
         # account_deleted erases the phone's copy, so it needs proof of a deletion.
         tombstone = session.get(AccountTombstone, hash_text(claims["sub"]))

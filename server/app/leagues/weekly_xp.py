@@ -3,23 +3,15 @@
 from datetime import date, datetime, timedelta
 from functools import cache
 
-from sqlalchemy import Executable, bindparam, exists, func, or_, select
+from sqlalchemy import Executable, bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
-from sqlmodel import Session, col
+from sqlmodel import Session
 
 from app.clock import to_epoch_ms
-from app.dictionary.models import DictEntry
 from app.leagues.rules import WEEK, get_start_time, get_week_start
-from app.progress.xp import (
-    CHARACTER_XP,
-    MAX_GAME_XP,
-    NEW_CARD_XP,
-    OWNER_ID,
-    REVIEW_XP,
-    select_xp_events,
-)
+from app.progress.first_reviews import select_orphan_card_ids
+from app.progress.xp import CHARACTER_XP, MAX_GAME_XP, NEW_CARD_XP, REVIEW_XP, select_xp_events
 from app.users.models import User
-from app.words.models import Word
 
 # Covers a phone whose clock was set for a neighbouring timezone.
 MAX_CLOCK_LEAD = timedelta(hours=2)
@@ -56,15 +48,9 @@ def select_daily_xp() -> Executable:
         .order_by(all_events.c.at, all_events.c.subject, all_events.c.local_date, all_events.c.xp)
         .subquery()
     )
-    has_known_subject = or_(
-        events.c.kind.in_(["game", "character"]),
-        exists().where(events.c.subject == DictEntry.id),
-        # A deleted word keeps its row, and so its XP.
-        exists().where(events.c.subject == Word.id, col(Word.user_id) == OWNER_ID),
-    )
     return (
         select(events.c.kind, func.sum(events.c.xp))
-        .where(has_known_subject)
+        .where(events.c.subject.not_in(select_orphan_card_ids()))
         .group_by(events.c.local_date, events.c.kind)
     )
 

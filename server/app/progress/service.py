@@ -1,88 +1,84 @@
 """Derives XP and streaks from synced records, recomputing only the dates that a write touched."""
 
-from collections.abc import Mapping
-from datetime import date
-from uuid import UUID
+from datetime import date, timedelta
+from functools import cache
 
-from sqlalchemy import Integer, cast, delete, func, insert, select
+from sqlalchemy import Executable, any_, delete, func, insert, select, union
 from sqlmodel import Session
 
-from app.database import get_table, match_any
+from app.database import OWNER_ID, get_table
+from app.progress.first_reviews import update_first_reviews
 from app.progress.models import DailyTotal
-from app.progress.xp import OWNER_ID, select_xp_events
+from app.progress.xp import LOCAL_DATES, select_xp_events
 from app.study.models import GameResult, ReviewLog, WritingAttempt
+from app.sync.sequences import SequenceRange, match_sequence_range
 from app.users.models import User
 
 totals = get_table(DailyTotal)
-logs = get_table(ReviewLog)
 
 
-def list_affected_dates(
-    session: Session, user_id: UUID, stored_ids: Mapping[str, list[str]]
-) -> set[date]:
-    """Return the local dates whose XP can differ after `stored_ids` (by table name) changed."""
-    dates: set[date] = set()
-    for table in (logs, get_table(GameResult), get_table(WritingAttempt)):
-        if ids := stored_ids.get(table.name):
-            is_stored = (table.c.user_id == user_id) & match_any(table.c.id, ids)
-            dates.update(session.scalars(select(table.c.local_date).where(is_stored).distinct()))
-    if log_ids := stored_ids.get(logs.name):
-        dates.update(list_next_review_dates(session, user_id, log_ids))
-    return dates
-
-
-def list_next_review_dates(session: Session, user_id: UUID, log_ids: list[str]) -> set[date]:
-    """A late or undone log moves the new-card XP from or to its card's next review date."""
-    later_logs = logs.alias()
-    next_date = (
-        select(func.min(later_logs.c.local_date))
-        .where(
-            later_logs.c.user_id == logs.c.user_id,
-            later_logs.c.card_id == logs.c.card_id,
-            later_logs.c.local_date > logs.c.local_date,
-            ~later_logs.c.deleted,
-        )
-        .scalar_subquery()
+@cache
+def select_written_dates() -> Executable:
+    tables = get_table(ReviewLog), get_table(GameResult), get_table(WritingAttempt)
+    return union(
+        *(select(table.c.local_date).where(match_sequence_range(table)) for table in tables)
     )
-    statement = select(next_date).where(logs.c.user_id == user_id, match_any(logs.c.id, log_ids))
-    return set(filter(None, session.scalars(statement.distinct())))
+
+
+@cache
+def build_totals_delete() -> Executable:
+    return (
+        delete(totals)
+        .where(totals.c.user_id == OWNER_ID, totals.c.local_date == any_(LOCAL_DATES))
+        .returning(totals.c.local_date, totals.c.xp)
+    )
+
+
+@cache
+def build_totals_insert() -> Executable:
+    events = select_xp_events()
+    rows = select(OWNER_ID, events.c.local_date, func.sum(events.c.xp)).group_by("local_date")
+    return (
+        insert(totals)
+        .from_select(["user_id", "local_date", "xp"], rows)
+        .returning(totals.c.local_date, totals.c.xp)
+    )
+
+
+def update_progress(session: Session, user: User, previous_sequence: int) -> set[date]:
+    """Account for the rows written after `previous_sequence`, and return the recomputed dates."""
+    written_range = SequenceRange(
+        owner_id=user.id, first=previous_sequence + 1, last=user.last_sequence
+    )
+    local_dates = set(session.connection().scalars(select_written_dates(), written_range))
+    if local_dates:
+        # A late or undone log moves the new-card XP to another date.
+        local_dates |= update_first_reviews(session, written_range)
+        update_daily_totals(session, user, local_dates)
+    return local_dates
 
 
 def update_daily_totals(session: Session, user: User, local_dates: set[date]) -> None:
-    connection = session.connection()
-    previous_rows = connection.execute(
-        delete(totals)
-        .where(totals.c.user_id == user.id, match_any(totals.c.local_date, local_dates))
-        .returning(totals)
-    ).all()
-    events = select_xp_events()
-    xp_by_date = select(OWNER_ID, events.c.local_date, func.sum(events.c.xp)).group_by(
-        events.c.local_date
-    )
-    current_rows = connection.execute(
-        insert(totals).from_select(["user_id", "local_date", "xp"], xp_by_date).returning(totals),
-        {"owner_id": user.id, "local_dates": list(local_dates)},
-    ).all()
-
-    user.total_xp += sum(row.xp for row in current_rows) - sum(row.xp for row in previous_rows)
-    if {row.local_date for row in current_rows} != {row.local_date for row in previous_rows}:
-        update_streak(session, user)
+    parameters = {"owner_id": user.id, "local_dates": list(local_dates)}
+    old_rows = session.connection().execute(build_totals_delete(), parameters).all()
+    new_rows = session.connection().execute(build_totals_insert(), parameters).all()
+    user.total_xp += sum(row.xp for row in new_rows) - sum(row.xp for row in old_rows)
+    changed_dates = {row.local_date for row in new_rows} ^ {row.local_date for row in old_rows}
+    if changed_dates:
+        update_streak(session, user, min(changed_dates))
 
 
-def update_streak(session: Session, user: User) -> None:
-    # Consecutive dates share the same difference between the date and its row number.
-    row_number = cast(func.row_number().over(order_by=totals.c.local_date), Integer)
-    days = (
-        select(totals.c.local_date, (totals.c.local_date - row_number).label("run_key"))
-        .where(totals.c.user_id == user.id)
-        .subquery()
+def update_streak(session: Session, user: User, first_changed_date: date) -> None:
+    """Extend the streak by the new study dates. A late or undone one restarts the calculation."""
+    last_date, streak, longest_streak = user.last_study_date, user.streak, user.longest_streak
+    if last_date and first_changed_date <= last_date:
+        last_date, streak, longest_streak = None, 0, 0
+    later_dates = (
+        select(totals.c.local_date)
+        .where(totals.c.user_id == user.id, totals.c.local_date > (last_date or date.min))
+        .order_by(totals.c.local_date)
     )
-    last_date = func.max(days.c.local_date)
-    latest_run = (
-        select(last_date, func.count(), func.max(func.count()).over())
-        .group_by(days.c.run_key)
-        .order_by(last_date.desc())
-        .limit(1)
-    )
-    row = session.connection().execute(latest_run).first()
-    user.last_study_date, user.streak, user.longest_streak = row or (None, 0, 0)
+    for local_date in session.connection().scalars(later_dates).all():
+        streak = streak + 1 if local_date - timedelta(days=1) == last_date else 1
+        last_date, longest_streak = local_date, max(longest_streak, streak)
+    user.last_study_date, user.streak, user.longest_streak = last_date, streak, longest_streak

@@ -8,7 +8,6 @@ from sqlalchemy import (
     Date,
     Subquery,
     Table,
-    Uuid,
     and_,
     any_,
     bindparam,
@@ -16,10 +15,12 @@ from sqlalchemy import (
     func,
     literal,
     select,
+    tuple_,
     union_all,
 )
 
-from app.database import get_table
+from app.database import OWNER_ID, get_table
+from app.progress.models import FirstReview
 from app.study.models import GameResult, ReviewLog, WritingAttempt
 
 REVIEW_XP = 1
@@ -27,8 +28,6 @@ NEW_CARD_XP = 2
 CHARACTER_XP = 3
 MAX_GAME_XP = 20
 
-
-OWNER_ID = bindparam("owner_id", type_=Uuid())
 LOCAL_DATES = bindparam("local_dates", type_=ARRAY(Date()))
 
 
@@ -46,26 +45,19 @@ def select_xp_events() -> Subquery:
         )
 
     logs, games, attempts = get_table(ReviewLog), get_table(GameResult), get_table(WritingAttempt)
-    card_logs = logs.alias()
-    first_review_date = (
-        select(func.min(card_logs.c.local_date))
-        .where(
-            # For a literal id that its statistics lack, PostgreSQL scans the date index per card.
-            card_logs.c.user_id == logs.c.user_id,
-            card_logs.c.card_id == logs.c.card_id,
-            ~card_logs.c.deleted,
-        )
-        .scalar_subquery()
+    first_reviews = get_table(FirstReview)
+    new_cards = select(first_reviews.c.local_date, first_reviews.c.card_id).where(
+        first_reviews.c.user_id == OWNER_ID, first_reviews.c.local_date == any_(LOCAL_DATES)
     )
     card_days = (
         select(
             logs.c.local_date,
             logs.c.card_id,
             func.min(logs.c.reviewed_at).label("at"),
-            (first_review_date == logs.c.local_date).label("is_new"),
+            tuple_(logs.c.local_date, logs.c.card_id).in_(new_cards).label("is_new"),
         )
         .where(match_live_rows(logs))
-        .group_by(logs.c.user_id, logs.c.local_date, logs.c.card_id)
+        .group_by(logs.c.local_date, logs.c.card_id)
         .subquery()
     )
     card_events = select(

@@ -1,7 +1,9 @@
 import math
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 
+from sqlalchemy import Executable, bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, case, col, update
 
@@ -21,25 +23,29 @@ class RateLimit:
         return hash_text(f"{self.name}:{subject}")
 
 
-def enforce_rate_limit(session: Session, limit: RateLimit, subject: object) -> None:
-    """Count one request by `subject` and raise 429 past `limit`. Commits `session`."""
-    now = get_current_time()
+@cache
+def build_window_upsert() -> Executable:
+    """Build the statement that counts a request in the window that is open at `now`."""
     count_column = col(RateLimitWindow.request_count)
     expiry_column = col(RateLimitWindow.expires_at)
-    is_open = expiry_column > now
-    request_count, expires_at = session.exec(
-        insert(RateLimitWindow)
-        .values(key=limit.build_key(subject), request_count=1, expires_at=now + limit.window)
-        .on_conflict_do_update(
-            index_elements=["key"],
-            set_={
-                "request_count": case((is_open, count_column + 1), else_=1),
-                "expires_at": case((is_open, expiry_column), else_=now + limit.window),
-            },
-        )
-        .returning(count_column, expiry_column)
-    ).one()
-    session.commit()
+    is_open = expiry_column > bindparam("now")
+    statement = insert(RateLimitWindow).values(request_count=1)
+    return statement.on_conflict_do_update(
+        index_elements=["key"],
+        set_={
+            "request_count": case((is_open, count_column + 1), else_=1),
+            "expires_at": case((is_open, expiry_column), else_=statement.excluded.expires_at),
+        },
+    ).returning(count_column, expiry_column)
+
+
+def count_request(session: Session, limit: RateLimit, subject: object) -> None:
+    """Count one request by `subject` in the open transaction, and raise 429 past `limit`."""
+    now = get_current_time()
+    parameters = {"key": limit.build_key(subject), "now": now, "expires_at": now + limit.window}
+    request_count, expires_at = (
+        session.connection().execute(build_window_upsert(), parameters).one()
+    )
     if request_count > limit.max_request_count:
         raise ApiError(
             429,
@@ -47,6 +53,12 @@ def enforce_rate_limit(session: Session, limit: RateLimit, subject: object) -> N
             f"{limit.name} allows {limit.max_request_count} requests per {limit.window}",
             {"Retry-After": str(math.ceil((expires_at - now).total_seconds()))},
         )
+
+
+def enforce_rate_limit(session: Session, limit: RateLimit, subject: object) -> None:
+    """Like `count_request`, but commits `session`, so that a request that fails counts too."""
+    count_request(session, limit, subject)
+    session.commit()
 
 
 def decrement_request_count(session: Session, limit: RateLimit, subject: object) -> None:

@@ -1,49 +1,68 @@
 """Reads the records that a device has not seen."""
 
-from collections.abc import Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Table, select, union_all
+from sqlalchemy import ARRAY, Executable, Integer, Row, String, any_, bindparam, select, union_all
 from sqlmodel import Session
 
-from app.database import match_any
-from app.sync.record_types import RECORD_TYPES
+from app.database import OWNER_ID
+from app.sync.record_types import RECORD_TYPES, RecordType
+from app.sync.sequences import SequenceRange, match_sequence_range
 
 PAGE_RECORD_COUNT = 2000
 
+# A record in its JSON form. It was validated when it was pushed.
+PulledRecord = dict[str, Any]
 
-def find_page_end(session: Session, user_id: UUID, cursor: int, last_sequence: int) -> int:
-    """Return the sequence number at which the page after `cursor` ends."""
-    if last_sequence - cursor <= PAGE_RECORD_COUNT:
-        return last_sequence
-    tables = [record_type.table for record_type in RECORD_TYPES]
+
+@cache
+def select_page_end() -> Executable:
+    record_count = bindparam("record_count", type_=Integer)
     sequences = union_all(
         *(
             select(table.c.sequence)
-            .where(table.c.user_id == user_id, table.c.sequence.between(cursor + 1, last_sequence))
+            .where(match_sequence_range(table))
             .order_by(table.c.sequence)
-            .limit(PAGE_RECORD_COUNT)
-            for table in tables
+            .limit(record_count)
+            for table in (record_type.table for record_type in RECORD_TYPES)
         )
     )
-    page_end = session.scalar(sequences.order_by("sequence").offset(PAGE_RECORD_COUNT - 1).limit(1))
-    return page_end or last_sequence
+    return sequences.order_by("sequence").offset(record_count - 1).limit(1)
 
 
-def list_page_rows(
-    session: Session, table: Table, user_id: UUID, cursor: int, page_end: int
-) -> Sequence[Any]:
-    if cursor == page_end:
-        return []
-    statement = select(table).where(
-        table.c.user_id == user_id, table.c.sequence.between(cursor + 1, page_end)
+@cache
+def select_records_in_range(record_type: RecordType) -> Executable:
+    return select(*record_type.columns).where(match_sequence_range(record_type.table))
+
+
+@cache
+def select_records_by_id(record_type: RecordType) -> Executable:
+    table = record_type.table
+    return select(*record_type.columns).where(
+        table.c.user_id == OWNER_ID, table.c.id == any_(bindparam("ids", type_=ARRAY(String)))
     )
-    return session.connection().execute(statement).mappings().all()
 
 
-def list_rows_by_id(session: Session, table: Table, user_id: UUID, ids: list[str]) -> Sequence[Any]:
-    if not ids:
-        return []
-    statement = select(table).where(table.c.user_id == user_id, match_any(table.c.id, ids))
-    return session.connection().execute(statement).mappings().all()
+def find_page(session: Session, user_id: UUID, cursor: int, last_sequence: int) -> SequenceRange:
+    """Return the range of at most PAGE_RECORD_COUNT rows after `cursor`, up to `last_sequence`."""
+    page = SequenceRange(owner_id=user_id, first=cursor + 1, last=last_sequence)
+    if last_sequence - cursor > PAGE_RECORD_COUNT:
+        parameters = {**page, "record_count": PAGE_RECORD_COUNT}
+        page["last"] = session.connection().scalar(select_page_end(), parameters) or last_sequence
+    return page
+
+
+def list_pulled_records(
+    session: Session, record_type: RecordType, page: SequenceRange, superseded_ids: list[str]
+) -> list[PulledRecord]:
+    """List the records in `page`, and those that won over the device's `superseded_ids`."""
+    connection = session.connection()
+    rows: list[Row[Any]] = []
+    if page["first"] <= page["last"]:
+        rows += connection.execute(select_records_in_range(record_type), page).all()
+    if remaining_ids := set(superseded_ids).difference(row.id for row in rows):
+        parameters = {"owner_id": page["owner_id"], "ids": list(remaining_ids)}
+        rows += connection.execute(select_records_by_id(record_type), parameters).all()
+    return [dict(zip(record_type.json_keys, row, strict=True)) for row in rows]

@@ -5,23 +5,12 @@ from dataclasses import dataclass, field
 from functools import cache
 from operator import attrgetter
 
-from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import (
-    JSON,
-    BigInteger,
-    Executable,
-    Text,
-    Uuid,
-    bindparam,
-    cast,
-    column,
-    func,
-    select,
-)
+from sqlalchemy import JSON, BigInteger, Executable, Text, bindparam, cast, column, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, tuple_
 
+from app.database import OWNER_ID
 from app.sync.base import SyncedRecord
 from app.sync.record_types import RECORD_TYPES, RecordType
 from app.sync.schemas import InvalidRecord, PushedChanges, RejectedRecord, RejectionCode
@@ -32,10 +21,8 @@ MAX_CLOCK_SKEW_MS = 5 * 60 * 1000
 
 @dataclass
 class PushResult:
-    """Record ids by table name."""
-
-    stored_ids: dict[str, list[str]] = field(default_factory=dict)
-    superseded_ids: dict[str, list[str]] = field(default_factory=dict)
+    # The ids of the pushed records that lost to the stored ones.
+    superseded_ids: dict[RecordType, list[str]] = field(default_factory=dict)
     rejected: list[RejectedRecord] = field(default_factory=list)
 
 
@@ -43,11 +30,7 @@ class PushResult:
 def build_upsert(record_type: RecordType) -> Executable:
     """Build the statement that upserts the JSON array `records` and returns the written ids."""
     table = record_type.table
-    record_columns = [
-        column(name, table.c[name].type)
-        for name in table.c.keys()  # noqa: SIM118 - iterating table.c yields columns, not names
-        if name not in ("user_id", "sequence")
-    ]
+    record_columns = [column(source.name, source.type) for source in record_type.columns]
     records = (
         func.json_to_recordset(cast(bindparam("records", type_=Text), JSON))
         .table_valued(*record_columns)
@@ -56,7 +39,7 @@ def build_upsert(record_type: RecordType) -> Executable:
     sequence = bindparam("last_sequence", type_=BigInteger) + func.row_number().over()
     statement = insert(table).from_select(
         ["user_id", "sequence", *records.c.keys()],
-        select(bindparam("owner_id", type_=Uuid), sequence, *records.c),
+        select(OWNER_ID, sequence, *records.c),
     )
     incoming = statement.excluded
     precedence = ("deleted", "updated_at") if record_type.is_deletion_final else ("updated_at",)
@@ -71,6 +54,7 @@ def build_upsert(record_type: RecordType) -> Executable:
 def upsert_records(
     session: Session, user: User, record_type: RecordType, records: Sequence[SyncedRecord]
 ) -> list[str]:
+    """Write `records`, and return the ids of those that lost to the stored ones."""
     # PostgreSQL refuses to upsert one id twice in a statement, so only its latest record is sent.
     latest_records = {record.id: record for record in sorted(records, key=attrgetter("updated_at"))}
     parameters = {
@@ -78,30 +62,27 @@ def upsert_records(
         "last_sequence": user.last_sequence,
         "records": to_json(list(latest_records.values()), by_alias=False).decode(),
     }
-    stored_ids = list(session.connection().scalars(build_upsert(record_type), parameters).all())
+    stored_ids = set(session.connection().scalars(build_upsert(record_type), parameters).all())
     if stored_ids:
         user.last_sequence += len(latest_records)
-    return stored_ids
+    return list(latest_records.keys() - stored_ids)
 
 
 def store_changes(session: Session, user: User, changes: PushedChanges, now_ms: int) -> PushResult:
     """Write `changes` for `user`, whose row the caller has locked."""
     result = PushResult()
     for record_type in RECORD_TYPES:
-        name = record_type.table.name
         valid_records = []
-        for record in getattr(changes, name):
-            if rejection_code := get_rejection_code(record, now_ms):
+        for record in getattr(changes, record_type.table.name):
+            if code := get_rejection_code(record, now_ms):
                 result.rejected.append(
-                    RejectedRecord(record_type=to_camel(name), id=record.id, code=rejection_code)
+                    RejectedRecord(record_type=record_type.json_name, id=record.id, code=code)
                 )
             else:
                 valid_records.append(record)
         if valid_records:
-            stored_ids = upsert_records(session, user, record_type, valid_records)
-            valid_ids = {record.id for record in valid_records}
-            result.stored_ids[name] = stored_ids
-            result.superseded_ids[name] = list(valid_ids.difference(stored_ids))
+            superseded_ids = upsert_records(session, user, record_type, valid_records)
+            result.superseded_ids[record_type] = superseded_ids
     return result
 
 

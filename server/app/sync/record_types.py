@@ -1,32 +1,45 @@
-from dataclasses import dataclass
-
-from sqlalchemy import Table
+from pydantic.alias_generators import to_camel
 
 from app.database import get_table
 from app.entry_reports.models import EntryReport
 from app.study.models import Card, CardPreference, GameResult, ReviewLog, Setting, WritingAttempt
+from app.sync.base import SyncedRow
 from app.words.models import Group, GroupWord, Word
 
 
-@dataclass(frozen=True)
 class RecordType:
-    # The table's name is also the record type's field in `PushedChanges` and `PulledChanges`.
-    table: Table
-    # Columns that keep their first value, so that a resent record cannot move its XP to a new day.
-    immutable_columns: tuple[str, ...] = ()
-    # A deletion wins over any edit, whatever their timestamps.
-    is_deletion_final: bool = False
+    """A synced table. Its name is also its field in `PushedChanges` and `PulledChanges`.
+
+    `immutable_columns` keep their first value, so that a resent record cannot move its XP to
+    another date. `server_columns` are neither pushed nor pulled. If `is_deletion_final`, a deletion
+    wins over any edit, whatever their timestamps.
+    """
+
+    def __init__(
+        self,
+        model: type[SyncedRow],
+        immutable_columns: tuple[str, ...] = (),
+        server_columns: tuple[str, ...] = (),
+        is_deletion_final: bool = False,
+    ) -> None:
+        self.table = get_table(model)
+        self.immutable_columns = (*immutable_columns, *server_columns)
+        self.is_deletion_final = is_deletion_final
+        omitted_names = ("user_id", "sequence", *server_columns)
+        self.columns = [column for column in self.table.c if column.name not in omitted_names]
+        self.json_name = to_camel(self.table.name)
+        self.json_keys = [to_camel(column.name) for column in self.columns]
 
 
 RECORD_TYPES = (
-    RecordType(get_table(Setting)),
-    RecordType(get_table(Word), is_deletion_final=True),
-    RecordType(get_table(Group)),
-    RecordType(get_table(GroupWord)),
-    RecordType(get_table(Card)),
-    RecordType(get_table(CardPreference)),
-    RecordType(get_table(ReviewLog), ("card_id", "grade", "reviewed_at", "local_date")),
-    RecordType(get_table(GameResult), ("game", "at", "local_date")),
-    RecordType(get_table(WritingAttempt), ("char", "at", "local_date")),
-    RecordType(get_table(EntryReport), ("resolved_at",)),
+    RecordType(Setting),
+    RecordType(Word, is_deletion_final=True),
+    RecordType(Group),
+    RecordType(GroupWord),
+    RecordType(Card),
+    RecordType(CardPreference),
+    RecordType(ReviewLog, immutable_columns=("card_id", "grade", "reviewed_at", "local_date")),
+    RecordType(GameResult, immutable_columns=("game", "at", "local_date")),
+    RecordType(WritingAttempt, immutable_columns=("char", "at", "local_date")),
+    RecordType(EntryReport, server_columns=("resolved_at",)),
 )

@@ -11,6 +11,7 @@ from app.database import get_table
 from app.users.models import User
 
 CREDENTIAL_TABLES = ("auth_sessions", "oauth_codes", "push_tokens")
+INTERNAL_TABLES = ("first_reviews",)
 OMITTED_COLUMN_SUFFIXES = ("token", "hash", "sequence")
 # A row of these tables belongs to each user that it names.
 SHARED_TABLES = ("friendships",)
@@ -27,7 +28,7 @@ def export_records(session: Session, user_id: UUID) -> dict[str, list[dict[str, 
     records = {}
     for table in SQLModel.metadata.sorted_tables:
         owner_columns = list_owner_columns(table)
-        if not owner_columns or table.name in CREDENTIAL_TABLES:
+        if not owner_columns or table.name in (*CREDENTIAL_TABLES, *INTERNAL_TABLES):
             continue
         columns = [
             column.label(to_camel(column.name))

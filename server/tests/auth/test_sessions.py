@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import jwt
+import pytest
 from sqlmodel import select
 
 from app.auth.models import AuthSession
@@ -30,9 +31,17 @@ def test_unused_token_expires(client, time_machine):
     assert get_error(client.get("/account")) == (401, "invalid_token")
 
 
-def test_renewed_token_outlasts_the_original(client, time_machine):
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("get", "/account", None),
+        ("get", "/account/export", None),
+        ("post", "/sync", {"cursor": 0, "changes": {}}),
+    ],
+)
+def test_renewed_token_outlasts_the_original(client, time_machine, method, path, body):
     time_machine.move_to(get_current_time() + timedelta(days=100))
-    renewed_token = client.get("/account").headers["X-Session-Token"]
+    renewed_token = client.request(method, path, json=body).headers["X-Session-Token"]
     time_machine.shift(timedelta(days=100))
     assert get_account(client, renewed_token).status_code == 200
 

@@ -27,6 +27,19 @@ def test_undo_removes_the_xp_and_the_study_day(client):
     assert (user["totalXp"], user["streak"], user["lastStudyDate"]) == (0, 0, None)
 
 
+def test_undone_first_log_moves_the_new_card_xp_to_the_next(client):
+    first_log = build_review_log("2026-03-01")
+    sync_logs(client, first_log, build_review_log("2026-03-05"))
+    assert sync_logs(client, first_log | {"deleted": True, "updatedAt": 2000})["totalXp"] == 2
+
+
+def test_card_whose_only_log_is_undone_is_new_again(client):
+    log = build_review_log("2026-03-01")
+    sync_logs(client, log)
+    sync_logs(client, log | {"deleted": True, "updatedAt": 2000})
+    assert sync_logs(client, build_review_log("2026-03-05"))["totalXp"] == 2
+
+
 def test_resent_log_cannot_move_to_another_day(client):
     log = build_review_log("2026-03-01")
     sync_logs(client, log)
@@ -47,6 +60,11 @@ def test_character_earns_three_xp_once_a_day(client):
 def test_missed_day_restarts_the_streak(client):
     user = sync_logs(client, *(build_review_log(f"2026-03-0{day}") for day in (1, 2, 4)))
     assert (user["streak"], user["longestStreak"]) == (1, 2)
+
+
+def test_daily_syncs_extend_and_restart_the_streak(client):
+    users = [sync_logs(client, build_review_log(f"2026-03-0{day}")) for day in (1, 2, 4)]
+    assert [(user["streak"], user["longestStreak"]) for user in users] == [(1, 1), (2, 2), (1, 2)]
 
 
 def test_late_record_repairs_the_streak(client):
