@@ -3,6 +3,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {DatabaseSync} from '@photostructure/sqlite';
 import {prepareDatabase} from '../src/db/prepareDatabase';
+import {addStatementCache} from '../src/db/statementCache';
 
 export const DICTIONARY_PATH = path.resolve(
   __dirname,
@@ -12,22 +13,31 @@ export const DICTIONARY_PATH = path.resolve(
 export const createTemporaryPath = fileName =>
   path.join(mkdtempSync(path.join(tmpdir(), 'toti-')), fileName);
 
-/**
- * Opens native SQLite behind the methods of an expo-sqlite handle that the app uses. As on a phone,
- * temporary tables are in memory, each call prepares its statement, and rows are plain objects.
- */
+const prepareStatement = (connection, sql) => {
+  const statement = connection.prepare(sql);
+  // As in expo-sqlite, a later execution replaces the rows of an earlier one.
+  let rows;
+  return {
+    executeAsync: async (parameters = []) => {
+      rows = statement.all(...[parameters].flat());
+      return {getAllAsync: async () => rows.map(row => ({...row}))};
+    },
+  };
+};
+
+/** Opens native SQLite behind the methods of an expo-sqlite handle that the app uses. */
 export const openSqlite = (filePath = ':memory:') => {
   const connection = new DatabaseSync(filePath);
+  // expo-sqlite is compiled with this default.
   connection.exec('PRAGMA temp_store = MEMORY');
-  const getAllAsync = async (sql, parameters = []) =>
-    connection
-      .prepare(sql)
-      .all(...[parameters].flat())
-      .map(row => ({...row}));
+  const runAsync = (sql, parameters) =>
+    prepareStatement(connection, sql).executeAsync(parameters);
+  const getAllAsync = async (sql, parameters) =>
+    (await runAsync(sql, parameters)).getAllAsync();
   return {
     execAsync: async sql => connection.exec(sql),
-    runAsync: async (sql, parameters = []) =>
-      connection.prepare(sql).run(...[parameters].flat()),
+    prepareAsync: async sql => prepareStatement(connection, sql),
+    runAsync,
     getAllAsync,
     getFirstAsync: async (sql, parameters) =>
       (await getAllAsync(sql, parameters))[0] ?? null,
@@ -52,7 +62,7 @@ export const createTestDatabase = async ({
 } = {}) => {
   const database = openSqlite(filePath);
   await prepareDatabase(database, dictionaryPath);
-  return database;
+  return addStatementCache(database);
 };
 
 export const findEntryId = async (database, headword) => {

@@ -1,6 +1,7 @@
 import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
 import {addGracefulClose} from '../db/gracefulClose';
 import {prepareDatabase} from '../db/prepareDatabase';
+import {addStatementCache} from '../db/statementCache';
 
 const getDatabaseName = userId => `account-${userId}.db`;
 
@@ -12,7 +13,7 @@ export const createAccountDatabases = installDictionary => ({
       useNewConnection: true,
     });
     await prepareDatabase(database, dictionaryPath);
-    return addGracefulClose(database);
+    return addGracefulClose(addStatementCache(database));
   },
 
   /** The database must be closed. */
