@@ -12,30 +12,45 @@ const EMPTY_TOTALS = {
 const IS_SELECTED_DATE =
   'localDate IN (SELECT value FROM json_each($localDates))';
 
-// recalledCount counts the cards that were not new and whose first grade of the day passed.
-// In firstGrades, SQLite takes `grade` from the row that holds min(reviewedAt).
-const INSERT_TOTALS = `
+// An event is (localDate, xp, isCard, isNewCard, isRecalled, isGame). A card is recalled if it was
+// not new and its first grade of the day passed: SQLite takes `grade` from the row of min(reviewedAt).
+const buildReviewEventQuery = logCondition => `
   WITH firstGrades AS MATERIALIZED (
     SELECT localDate, grade, min(reviewedAt), NOT EXISTS (
       SELECT 1 FROM reviewLogs AS earlier
       WHERE earlier.cardId = logs.cardId AND earlier.localDate < logs.localDate
         AND NOT earlier.deleted
     ) AS isNew
-    FROM reviewLogs AS logs WHERE ${IS_SELECTED_DATE} AND NOT deleted GROUP BY localDate, cardId
-  ),
-  events (localDate, xp, isCard, isNewCard, isRecalled, isGame) AS (
-    SELECT localDate, iif(isNew, ${NEW_CARD_XP}, ${REVIEW_XP}), 1, isNew,
-      NOT isNew AND grade >= ${MIN_PASSING_GRADE}, 0
-    FROM firstGrades
-    UNION ALL
-    SELECT localDate, xp, 0, 0, 0, 1 FROM gameResults WHERE ${IS_SELECTED_DATE} AND NOT deleted
-    UNION ALL
-    SELECT localDate, ${CHARACTER_XP}, 0, 0, 0, 0
-    FROM writingAttempts WHERE ${IS_SELECTED_DATE} AND NOT deleted GROUP BY localDate, char
+    FROM reviewLogs AS logs WHERE ${logCondition} AND NOT deleted GROUP BY localDate, cardId
   )
-  INSERT INTO dailyTotals (localDate, xp, cardCount, newCardCount, recalledCount, gameCount)
-  SELECT localDate, sum(xp), sum(isCard), sum(isNewCard), sum(isRecalled), sum(isGame)
-  FROM events GROUP BY localDate`;
+  SELECT localDate, iif(isNew, ${NEW_CARD_XP}, ${REVIEW_XP}), 1, isNew,
+    NOT isNew AND grade >= ${MIN_PASSING_GRADE}, 0
+  FROM firstGrades`;
+
+const DATE_EVENT_QUERY = `
+  ${buildReviewEventQuery(IS_SELECTED_DATE)}
+  UNION ALL
+  SELECT localDate, xp, 0, 0, 0, 1 FROM gameResults WHERE ${IS_SELECTED_DATE} AND NOT deleted
+  UNION ALL
+  SELECT localDate, ${CHARACTER_XP}, 0, 0, 0, 0
+  FROM writingAttempts WHERE ${IS_SELECTED_DATE} AND NOT deleted GROUP BY localDate, char`;
+
+/** Returns the `{streak}` of each changed row, which is 0 in a new row. */
+const addEvents = (database, eventQuery, parameters) =>
+  database.getAllAsync(
+    `WITH events (localDate, xp, isCard, isNewCard, isRecalled, isGame) AS (${eventQuery})
+     INSERT INTO dailyTotals (localDate, xp, cardCount, newCardCount, recalledCount, gameCount)
+     SELECT localDate, sum(xp), sum(isCard), sum(isNewCard), sum(isRecalled), sum(isGame)
+     FROM events GROUP BY localDate
+     ON CONFLICT DO UPDATE SET
+       xp = xp + excluded.xp,
+       cardCount = cardCount + excluded.cardCount,
+       newCardCount = newCardCount + excluded.newCardCount,
+       recalledCount = recalledCount + excluded.recalledCount,
+       gameCount = gameCount + excluded.gameCount
+     RETURNING streak`,
+    parameters,
+  );
 
 const updateStreaks = async (database, firstDate) => {
   let previousDay = await database.getFirstAsync(
@@ -83,8 +98,20 @@ export const updateDailyTotals = async (database, localDates) => {
     `DELETE FROM dailyTotals WHERE ${IS_SELECTED_DATE}`,
     parameters,
   );
-  await database.runAsync(INSERT_TOTALS, parameters);
+  await addEvents(database, DATE_EVENT_QUERY, parameters);
   await updateStreaks(database, [...localDates].sort()[0]);
+};
+
+/** Adds a stored log whose date is later than its card's others. The caller holds a transaction. */
+export const addLogToTotals = async (database, {id, localDate}) => {
+  const [{streak}] = await addEvents(
+    database,
+    buildReviewEventQuery('id = ?'),
+    [id],
+  );
+  if (streak === 0) {
+    await updateStreaks(database, localDate);
+  }
 };
 
 /** Lists the totals of the study days from `firstDate` to `lastDate`, both included. */

@@ -1,9 +1,13 @@
-import {v4 as createUuid} from 'uuid';
+import {v7 as createUuid} from 'uuid';
 import {getCardSource} from '../domain/cardIds';
 import {getLocalDate} from '../domain/dates';
 import {indexById} from '../domain/lists';
 import {gradeCard, NEW_CARD_SCHEDULE, replayLogs} from '../domain/scheduling';
-import {listAffectedDates, updateDailyTotals} from './dailyTotals';
+import {
+  addLogToTotals,
+  listAffectedDates,
+  updateDailyTotals,
+} from './dailyTotals';
 import {listRecords, writeRecords} from './records';
 import {runTransaction} from './transactions';
 
@@ -40,15 +44,24 @@ export const replayCards = async (database, cardIds) => {
   await writeRecords(database, 'cards', changedCards);
 };
 
+const recomputeFromLogs = async (database, changedLog) => {
+  await replayCards(database, [changedLog.cardId]);
+  await updateDailyTotals(
+    database,
+    await listAffectedDates(database, [changedLog]),
+  );
+};
+
 /** Saves a grade and returns its ReviewLog, or null if the card was already graded that day. */
 export const recordGrade = (database, {cardId, grade, now}) =>
   runTransaction(database, async () => {
     const localDate = getLocalDate(now);
-    const earlierLog = await database.getFirstAsync(
-      'SELECT id FROM reviewLogs WHERE cardId = ? AND localDate = ? AND NOT deleted',
+    const {nextDate} = await database.getFirstAsync(
+      `SELECT min(localDate) AS nextDate FROM reviewLogs
+       WHERE cardId = ? AND localDate >= ? AND NOT deleted`,
       [cardId, localDate],
     );
-    if (earlierLog) {
+    if (nextDate === localDate) {
       return null;
     }
     const [card = createCard(cardId)] = await listRecords(database, 'cards', [
@@ -56,6 +69,7 @@ export const recordGrade = (database, {cardId, grade, now}) =>
     ]);
     const gradedCard = gradeCard(card, grade, now);
     const log = {
+      // Time-ordered, so that a day's logs share a few pages of the table.
       id: createUuid(),
       cardId,
       grade,
@@ -66,17 +80,17 @@ export const recordGrade = (database, {cardId, grade, now}) =>
     };
     await writeRecords(database, 'reviewLogs', [log]);
     await writeRecords(database, 'cards', [gradedCard]);
-    if (card.lastReviewedAt >= now) {
-      // The device clock is behind an earlier grade, so this log is not the last in the history.
-      await replayCards(database, [cardId]);
+    if (nextDate || card.lastReviewedAt >= now) {
+      // The device's date or clock is behind an earlier grade.
+      await recomputeFromLogs(database, log);
+    } else {
+      await addLogToTotals(database, log);
     }
-    await updateDailyTotals(database, await listAffectedDates(database, [log]));
     return log;
   });
 
 export const undoGrade = (database, log) =>
   runTransaction(database, async () => {
     await writeRecords(database, 'reviewLogs', [{...log, deleted: true}]);
-    await replayCards(database, [log.cardId]);
-    await updateDailyTotals(database, await listAffectedDates(database, [log]));
+    await recomputeFromLogs(database, log);
   });

@@ -1,7 +1,8 @@
 import {createTestDatabase} from '../../test/database';
-import {getMarchTime, getStudyItem} from '../../test/records';
+import {getMarchTime, getStudyItem, saveRecords} from '../../test/records';
 import {GRADES, NEW_CARD_SCHEDULE} from '../domain/scheduling';
 import {updateCardPreference} from './cardPreferences';
+import {getDailyTotals, updateDailyTotals} from './dailyTotals';
 import {getHomeSummary} from './homeSummary';
 import {recordGrade, undoGrade} from './reviews';
 
@@ -26,6 +27,21 @@ test('a new card earns 2 XP and a later review 1', async () => {
     (await getSummary(1)).todayXp,
     (await getSummary(2)).todayXp,
   ]).toEqual([2, 1]);
+});
+
+test("a day's grades add up to the totals that a recomputation gives", async () => {
+  await gradeOnDay(1);
+  const {localDate} = await gradeOnDay(2);
+  await recordGrade(database, {
+    cardId: 'zh00002',
+    grade: GRADES.again,
+    now: getMarchTime(2),
+  });
+  const addedTotals = await getDailyTotals(database, localDate);
+
+  await updateDailyTotals(database, [localDate]);
+
+  expect(addedTotals).toEqual(await getDailyTotals(database, localDate));
 });
 
 test('a second grade on the same day changes neither the schedule nor the XP', async () => {
@@ -70,6 +86,22 @@ test('a grade made after the clock was set back takes its position in the histor
 
 test('an earlier log takes over the new-card XP', async () => {
   await gradeOnDays([5, 4]);
+  expect((await getSummary(5)).todayXp).toBe(1);
+});
+
+test("a log takes over the new-card XP from an eastern timezone's next date", async () => {
+  const log = await recordGrade(database, {
+    cardId: CARD_ID,
+    grade: GRADES.good,
+    now: getMarchTime(4, 11),
+  });
+  await saveRecords(database, {
+    reviewLogs: [{...log, localDate: '2026-03-05'}],
+  });
+  await updateDailyTotals(database, ['2026-03-04', '2026-03-05']);
+
+  await gradeOnDay(4);
+
   expect((await getSummary(5)).todayXp).toBe(1);
 });
 
