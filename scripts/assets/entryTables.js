@@ -1,3 +1,4 @@
+import {hash} from 'node:crypto';
 import {insertRows} from './insertRows';
 
 export const writeEntryTables = (database, entries) => {
@@ -8,8 +9,9 @@ export const writeEntryTables = (database, entries) => {
       details TEXT NOT NULL -- JSON with the other DictEntry fields
     );
     CREATE TABLE levelEntries (
-      syllabus TEXT, level INTEGER, entryId TEXT, PRIMARY KEY (syllabus, level, entryId)
-    ) WITHOUT ROWID;`);
+      syllabus TEXT, level INTEGER, entryId TEXT, PRIMARY KEY (entryId, syllabus)
+    ) WITHOUT ROWID;
+    CREATE TABLE levelMetadata (levelChecksum TEXT NOT NULL);`);
   insertRows(
     database,
     'entries',
@@ -35,11 +37,11 @@ export const writeEntryTables = (database, entries) => {
       ],
     ),
   );
-  insertRows(
-    database,
-    'levelEntries',
-    entries.flatMap(({id, levels}) =>
-      Object.entries(levels).map(([syllabus, level]) => [syllabus, level, id]),
-    ),
+  const levelRows = entries.flatMap(({id, levels}) =>
+    Object.entries(levels).map(([syllabus, level]) => [syllabus, level, id]),
   );
+  insertRows(database, 'levelEntries', levelRows);
+  insertRows(database, 'levelMetadata', [
+    [hash('sha256', JSON.stringify(levelRows))],
+  ]);
 };

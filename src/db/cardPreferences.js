@@ -3,10 +3,6 @@ import {runTransaction} from './transactions';
 
 const DEFAULT_PREFERENCE = {suspended: false, known: false, meaningMn: null};
 
-/** The SQL for a card's displayed state, over left joins of `cards` and `cardPreferences`. */
-export const CARD_STATE = `CASE
-  WHEN suspended THEN 'suspended' WHEN known THEN 'known' ELSE coalesce(state, 'new') END`;
-
 /** `changes` holds any of `suspended`, `known` and the learner's own `meaningMn`. */
 export const updateCardPreference = (database, cardId, changes) =>
   runTransaction(database, async () => {

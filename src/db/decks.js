@@ -1,69 +1,25 @@
-// A deck is `{groupId}`, `{lang, level}` or `{isOwnWords: true}`.
-import {getSyllabus, LEVELS} from '../domain/levels';
-import {CARD_STATE} from './cardPreferences';
+import {LEVELS} from '../domain/levels';
+import {countDeckCards, getDeckId} from './deckCards';
 import {listGroups} from './groups';
 import {getSettings} from './settings';
 import {listStudyItems} from './studyItems';
-import {NO_LIMIT} from './studyQueue';
 
-/** Builds the statement that selects a deck's `cardId` column, and the `order` of its list. */
-export const buildDeckQuery = (deck, settings) => {
-  if (deck.groupId) {
-    return {
-      statement: `
-        SELECT cardId FROM groupWords WHERE groupId = ? AND NOT deleted AND (
-          EXISTS (SELECT 1 FROM dictionary.entries WHERE id = entryId)
-          OR EXISTS (SELECT 1 FROM words WHERE id = wordId AND NOT deleted))`,
-      order: 'createdAt',
-      parameters: [deck.groupId],
-    };
-  }
-  if (deck.isOwnWords) {
-    return {
-      statement: 'SELECT id AS cardId FROM words WHERE NOT deleted',
-      order: 'createdAt DESC',
-      parameters: [],
-    };
-  }
-  return {
-    statement:
-      'SELECT entryId AS cardId FROM dictionary.levelEntries WHERE syllabus = ? AND level = ?',
-    order: 'entryId',
-    parameters: [getSyllabus(deck.lang, settings), deck.level],
-  };
-};
+const NO_LIMIT = -1;
 
 /** Lists the first `limit` study items of `deck`. Only a level deck needs `settings`. */
 export const listDeckItems = async (
   database,
   {deck, settings, limit = NO_LIMIT},
 ) => {
-  const {statement, order, parameters} = buildDeckQuery(deck, settings);
+  const direction = deck.isOwnWords ? 'DESC' : 'ASC';
   const rows = await database.getAllAsync(
-    `${statement} ORDER BY ${order} LIMIT ?`,
-    [...parameters, limit],
+    `SELECT cardId FROM deckCards WHERE deckId = ?
+     ORDER BY position ${direction}, cardId ${direction} LIMIT ?`,
+    [getDeckId(deck, settings), limit],
   );
   return listStudyItems(
     database,
     rows.map(row => row.cardId),
-  );
-};
-
-const countCardsByState = (database, deck, settings) => {
-  const {statement, parameters} = buildDeckQuery(deck, settings);
-  return database.getFirstAsync(
-    `SELECT count(*) AS total,
-       count(*) FILTER (WHERE state = 'new') AS new,
-       count(*) FILTER (WHERE state = 'learning') AS learning,
-       count(*) FILTER (WHERE state = 'review') AS review,
-       count(*) FILTER (WHERE state = 'known') AS known,
-       count(*) FILTER (WHERE state = 'suspended') AS suspended
-     FROM (
-       SELECT ${CARD_STATE} AS state FROM (${statement})
-       LEFT JOIN cards ON cards.id = cardId
-       LEFT JOIN cardPreferences ON cardPreferences.id = cardId
-     )`,
-    parameters,
   );
 };
 
@@ -78,10 +34,20 @@ export const listDeckSummaries = async database => {
       LEVELS.map(level => ({deck: {lang, level}})),
     ),
   ];
-  return Promise.all(
-    summaries.map(async summary => ({
-      ...summary,
-      counts: await countCardsByState(database, summary.deck, settings),
-    })),
+  const deckCounts = await countDeckCards(
+    database,
+    summaries.map(({deck}) => getDeckId(deck, settings)),
+    {
+      total: 'true',
+      new: "NOT suspended AND state = 'new'",
+      learning: "NOT suspended AND state = 'learning'",
+      review: "NOT suspended AND state = 'review'",
+      known: "NOT suspended AND state = 'known'",
+      suspended: 'suspended',
+    },
   );
+  return summaries.map((summary, index) => ({
+    ...summary,
+    counts: deckCounts[index],
+  }));
 };

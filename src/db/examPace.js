@@ -5,10 +5,23 @@ import {
   getLocalTime,
 } from '../domain/dates';
 import {calculateExamPace} from '../domain/examPace';
-import {getSelectedLevel, getSyllabus} from '../domain/levels';
+import {getSelectedLevel} from '../domain/levels';
 import {getDailyTotals} from './dailyTotals';
+import {IS_UNSTARTED, listLevelDeckIds, SAVED_DECK_ID} from './deckCards';
 import {getSettings} from './settings';
-import {listNewLevelCardIds, listNewSavedCardIds, NO_LIMIT} from './studyQueue';
+
+/** Counts the unstarted cards of `deckIds`, and the unstarted own and saved words outside them. */
+const countUnstartedCards = (database, deckIds) =>
+  database.getFirstAsync(
+    `WITH remaining AS NOT MATERIALIZED (
+       SELECT cardId FROM deckCards
+       WHERE deckId IN (SELECT value FROM json_each($deckIds)) AND ${IS_UNSTARTED}
+     )
+     SELECT (SELECT count(*) FROM remaining) AS remainingCount, count(*) AS savedCount
+     FROM deckCards WHERE deckId = '${SAVED_DECK_ID}' AND ${IS_UNSTARTED}
+       AND NOT EXISTS (SELECT 1 FROM remaining WHERE cardId = deckCards.cardId)`,
+    {$deckIds: JSON.stringify(deckIds)},
+  );
 
 /** Returns the pace toward the exam of `lang`, or null if none is set. */
 export const getExamPace = async (database, {lang, now}) => {
@@ -20,22 +33,21 @@ export const getExamPace = async (database, {lang, now}) => {
   const today = getLocalDate(now);
   const selectedLevel = getSelectedLevel(lang, settings);
   const firstLevel = Math.min(selectedLevel, exam.level);
-  const [entryIds, savedCardIds, todayTotals] = await Promise.all([
-    listNewLevelCardIds(database, {
-      syllabus: getSyllabus(lang, settings),
-      minLevel: firstLevel,
-      maxLevel: exam.level,
-      limit: NO_LIMIT,
-    }),
-    listNewSavedCardIds(database, {limit: NO_LIMIT}),
+  const [{remainingCount, savedCount}, todayTotals] = await Promise.all([
+    countUnstartedCards(
+      database,
+      listLevelDeckIds(
+        {lang, minLevel: firstLevel, maxLevel: exam.level},
+        settings,
+      ),
+    ),
     getDailyTotals(database, today),
   ]);
-  const remainingCount = entryIds.length;
   const dayCount = countCalendarDays(now, getLocalTime(exam.date, '12:00'));
   const pace = calculateExamPace({
     workload: {
       remainingCount,
-      savedCount: new Set([...savedCardIds, ...entryIds]).size - remainingCount,
+      savedCount,
       startedTodayCount: todayTotals.newCardCount,
       languageCount: settings.targets.length,
     },

@@ -1,16 +1,17 @@
 import {createGameState} from '../domain/games/gameState';
-import {getSelectedLevel, getSyllabus} from '../domain/levels';
+import {getSelectedLevel} from '../domain/levels';
 import {shuffleList, shuffleRankedList} from '../domain/lists';
+import {getDeckId, IS_ACTIVE, listCardsByWeakness} from './deckCards';
 import {getSettings} from './settings';
 import {listStudyItems} from './studyItems';
-import {matchActive} from './studyQueue';
 
 // Candidates per source. The level's must include monosyllables, which are 7% of HSK 6.
 const STUDIED_CANDIDATE_COUNT = 60;
 const LEVEL_CANDIDATE_COUNT = 150;
 const GROUP_CANDIDATE_COUNT = 500;
 
-const IS_STUDIED = `state != 'new' AND NOT deleted AND ${matchActive('cards.id')}`;
+const IS_STUDIED = `state != 'new' AND NOT deleted
+  AND EXISTS (SELECT 1 FROM deckCards WHERE cardId = cards.id AND ${IS_ACTIVE})`;
 
 const listIds = async (database, sql, parameters) =>
   (await database.getAllAsync(sql, parameters)).map(row => row.id);
@@ -31,26 +32,16 @@ const listWeakestCardIds = (database, lang) =>
 const listLevelCardIds = (database, lang, settings) =>
   listIds(
     database,
-    `SELECT entryId AS id FROM dictionary.levelEntries AS candidates
-     WHERE syllabus = ? AND level = ? AND ${matchActive('candidates.entryId')}`,
-    [getSyllabus(lang, settings), getSelectedLevel(lang, settings)],
-  );
-
-/** Lists a group's studied cards, weakest first, and then its new ones. */
-const listGroupCardIds = (database, groupId) =>
-  listIds(
-    database,
-    `SELECT cardId AS id FROM groupWords AS links
-     LEFT JOIN cards ON cards.id = links.cardId AND state != 'new'
-     WHERE groupId = ? AND NOT links.deleted AND ${matchActive('links.cardId')}
-     ORDER BY ease NULLS LAST, intervalDays`,
-    [groupId],
+    `SELECT cardId AS id FROM deckCards WHERE deckId = ? AND ${IS_ACTIVE}`,
+    [getDeckId({lang, level: getSelectedLevel(lang, settings)}, settings)],
   );
 
 const listCandidateIds = async (database, {lang, groupId, random}) => {
   if (groupId) {
-    const cardIds = await listGroupCardIds(database, groupId);
-    return shuffleRankedList(cardIds, random).slice(0, GROUP_CANDIDATE_COUNT);
+    const cards = await listCardsByWeakness(database, groupId);
+    return shuffleRankedList(cards, random)
+      .slice(0, GROUP_CANDIDATE_COUNT)
+      .map(card => card.cardId);
   }
   const settings = await getSettings(database);
   const [weakestCardIds, levelCardIds] = await Promise.all([

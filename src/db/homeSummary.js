@@ -1,9 +1,9 @@
 import {getLocalDate, getStartOfNextDay, listWeekDates} from '../domain/dates';
 import {getSelectedLevel} from '../domain/levels';
 import {getDailyTotals, getStreak, listDailyTotals} from './dailyTotals';
-import {getLevelProgress} from './levelProgress';
+import {listLevelProgress} from './levelProgress';
 import {getSettings} from './settings';
-import {countDueCards, countNewCards, hasBacklog} from './studyQueue';
+import {countDueCards, hasBacklog, listNewCardIds} from './studyQueue';
 
 export const countCardsDueTomorrow = async (database, now) =>
   countDueCards(database, {
@@ -15,21 +15,20 @@ export const getHomeSummary = async (database, now) => {
   const settings = await getSettings(database);
   const today = getLocalDate(now);
   const weekDates = listWeekDates(today);
-  const [streak, todayTotals, weekTotals, dueCount, newCount, levels] =
+  const [streak, todayTotals, weekTotals, dueCount, newCardIds, levels] =
     await Promise.all([
       getStreak(database, today),
       getDailyTotals(database, today),
       listDailyTotals(database, weekDates[0], today),
       countDueCards(database, {settings, now}),
-      countNewCards(database, {settings, now}),
-      Promise.all(
-        settings.targets.map(lang =>
-          getLevelProgress(database, {
-            lang,
-            level: getSelectedLevel(lang, settings),
-            settings,
-          }),
-        ),
+      listNewCardIds(database, {settings, now}),
+      listLevelProgress(
+        database,
+        settings.targets.map(lang => ({
+          lang,
+          level: getSelectedLevel(lang, settings),
+        })),
+        settings,
       ),
     ]);
   return {
@@ -37,7 +36,7 @@ export const getHomeSummary = async (database, now) => {
     todayXp: todayTotals.xp,
     dueCount,
     hasBacklog: await hasBacklog(database, {settings, now}),
-    newCount,
+    newCount: newCardIds.length,
     week: weekDates.map(localDate => ({
       localDate,
       isToday: localDate === today,

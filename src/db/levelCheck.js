@@ -1,5 +1,5 @@
 import {createQuestion, selectQuestionLevel} from '../domain/levelCheck';
-import {getSyllabus} from '../domain/levels';
+import {getDeckId} from './deckCards';
 import {parseEntry} from './dictionary';
 import {getSettings} from './settings';
 
@@ -10,13 +10,12 @@ export const getNextQuestion = async (database, {lang, answers}) => {
   const level = selectQuestionLevel(answers);
   const rows = await database.getAllAsync(
     `SELECT entries.* FROM (
-       SELECT entryId FROM dictionary.levelEntries
-       WHERE syllabus = ? AND level = ? AND entryId NOT IN (SELECT value FROM json_each(?))
+       SELECT cardId FROM deckCards
+       WHERE deckId = ? AND cardId NOT IN (SELECT value FROM json_each(?))
        ORDER BY random() LIMIT ${CANDIDATE_COUNT}
-     ) CROSS JOIN dictionary.entries ON id = entryId`,
+     ) CROSS JOIN dictionary.entries ON id = cardId`,
     [
-      getSyllabus(lang, await getSettings(database)),
-      level,
+      getDeckId({lang, level}, await getSettings(database)),
       JSON.stringify(answers.map(answer => answer.entryId)),
     ],
   );

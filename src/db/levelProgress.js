@@ -1,19 +1,18 @@
-import {getSyllabus} from '../domain/levels';
+import {countDeckCards, getDeckId} from './deckCards';
 
 /**
- * Counts the entries of a level. `startedCount` counts the graded ones and `learnedCount` those in
- * the review state; both include the entries marked as known.
+ * Counts the entries of each `{lang, level}` of `decks`. `startedCount` counts the graded ones and
+ * `learnedCount` those in the review state; both include the entries marked as known.
  */
-export const getLevelProgress = async (database, {lang, level, settings}) => {
-  const counts = await database.getFirstAsync(
-    `SELECT count(*) AS totalCount,
-       count(*) FILTER (WHERE known OR state != 'new') AS startedCount,
-       count(*) FILTER (WHERE known OR state = 'review') AS learnedCount
-     FROM dictionary.levelEntries
-     LEFT JOIN cards ON cards.id = levelEntries.entryId
-     LEFT JOIN cardPreferences ON cardPreferences.id = levelEntries.entryId
-     WHERE syllabus = ? AND level = ?`,
-    [getSyllabus(lang, settings), level],
+export const listLevelProgress = async (database, decks, settings) => {
+  const deckCounts = await countDeckCards(
+    database,
+    decks.map(deck => getDeckId(deck, settings)),
+    {
+      totalCount: 'true',
+      startedCount: "state != 'new'",
+      learnedCount: "state IN ('review', 'known')",
+    },
   );
-  return {lang, level, ...counts};
+  return decks.map((deck, index) => ({...deck, ...deckCounts[index]}));
 };

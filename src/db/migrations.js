@@ -97,6 +97,29 @@ const ADD_KNOWN_PREFERENCE =
 const CREATE_LAPSES_INDEX =
   'CREATE INDEX cardsByLapses ON cards (lapses DESC, ease) WHERE lapses > 0';
 
+// Derived by `prepareDeckCards`. A migration that clears levelChecksum makes it rebuild the table.
+const CREATE_DECK_CARDS = `
+  CREATE TABLE deckCards (
+    cardId TEXT, deckId TEXT, position INTEGER NOT NULL, state TEXT NOT NULL,
+    suspended INTEGER NOT NULL, PRIMARY KEY (cardId, deckId)
+  ) WITHOUT ROWID;
+  CREATE INDEX deckCardsByPosition ON deckCards (deckId, position);
+  CREATE INDEX deckCardsByState ON deckCards (deckId, suspended, state, position);
+  CREATE TABLE deckMetadata (levelChecksum TEXT);
+  INSERT INTO deckMetadata VALUES (NULL);`;
+
+// Replay, daily totals and the search of own words read these indexes without their tables.
+const CREATE_COVERING_INDEXES = `
+  DROP INDEX reviewLogsByCard;
+  CREATE INDEX reviewLogsByCard ON reviewLogs (cardId, localDate, reviewedAt, grade, deleted)
+  WHERE NOT deleted;
+  DROP INDEX reviewLogsByDate;
+  CREATE INDEX reviewLogsByDate ON reviewLogs (localDate, cardId, reviewedAt, grade, deleted)
+  WHERE NOT deleted;
+  DROP INDEX wordsByHeadword;
+  CREATE INDEX wordsByHeadword ON words (lang, headword COLLATE NOCASE, meaningMn, deleted)
+  WHERE NOT deleted;`;
+
 /** Append only: `PRAGMA user_version` counts the migrations that a database has had. */
 export const MIGRATIONS = [
   CREATE_STUDY_TABLES,
@@ -105,4 +128,6 @@ export const MIGRATIONS = [
   CREATE_WEAKNESS_INDEX,
   ADD_KNOWN_PREFERENCE,
   CREATE_LAPSES_INDEX,
+  CREATE_DECK_CARDS,
+  CREATE_COVERING_INDEXES,
 ];

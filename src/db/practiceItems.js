@@ -1,30 +1,18 @@
 import {shuffleList, shuffleRankedList} from '../domain/lists';
 import {ROUND_SIZE} from '../domain/reviewSession';
 import {canTypeAnswer} from '../domain/typedAnswers';
-import {buildDeckQuery} from './decks';
+import {getDeckId, listCardsByWeakness} from './deckCards';
 import {getSettings} from './settings';
 import {listStudyItems} from './studyItems';
-import {matchActive} from './studyQueue';
 
 // More than a round, since the typing mode drops own words that have no pinyin.
 const CANDIDATE_COUNT = 200;
 
 /** Lists a deck's studied cards and then its new ones. Weak and early cards tend to come first. */
 const listDeckCardIds = async (database, deck, random) => {
-  const {statement, order, parameters} = buildDeckQuery(
-    deck,
-    await getSettings(database),
-  );
-  const rows = await database.getAllAsync(
-    `WITH members AS MATERIALIZED (${statement} ORDER BY ${order})
-     SELECT cardId, ease FROM members LEFT JOIN cards ON cards.id = cardId AND state != 'new'
-     WHERE ${matchActive('cardId')} ORDER BY ease, intervalDays`,
-    parameters,
-  );
-  return [
-    rows.filter(row => row.ease !== null),
-    rows.filter(row => row.ease === null),
-  ]
+  const deckId = getDeckId(deck, await getSettings(database));
+  const rows = await listCardsByWeakness(database, deckId);
+  return [rows.filter(row => !row.isNew), rows.filter(row => row.isNew)]
     .flatMap(partition => shuffleRankedList(partition, random))
     .map(row => row.cardId);
 };

@@ -1,3 +1,4 @@
+import {prepareDeckCards} from './deckCardTriggers';
 import {MIGRATIONS} from './migrations';
 import {runTransaction} from './transactions';
 
@@ -20,4 +21,5 @@ export const prepareDatabase = async (database, dictionaryPath) => {
     );
   }
   await database.runAsync('ATTACH DATABASE ? AS dictionary', [dictionaryPath]);
+  await prepareDeckCards(database);
 };

@@ -8,10 +8,10 @@ import {
   summarizeRetention,
 } from '../domain/progress';
 import {getStreak, listDailyTotals} from './dailyTotals';
-import {getLevelProgress} from './levelProgress';
+import {listLevelProgress} from './levelProgress';
 import {getSettings} from './settings';
 import {listStudyItems} from './studyItems';
-import {buildActiveCardSource, listDueCards} from './studyQueue';
+import {buildActiveCardSource, listDueTimes} from './studyQueue';
 
 const HARDEST_WORD_COUNT = 10;
 
@@ -36,17 +36,15 @@ export const getProgressSummary = async (database, now) => {
     await Promise.all([
       getStreak(database, today),
       listDailyTotals(database, addDays(today, 1 - RETENTION_DAY_COUNT), today),
-      listDueCards(database, {
+      listDueTimes(database, {
         settings,
         now: getLocalTime(lastForecastDate, '12:00'),
       }),
       listHardestItems(database, settings),
-      Promise.all(
-        settings.targets.flatMap(lang =>
-          LEVELS.map(level =>
-            getLevelProgress(database, {lang, level, settings}),
-          ),
-        ),
+      listLevelProgress(
+        database,
+        settings.targets.flatMap(lang => LEVELS.map(level => ({lang, level}))),
+        settings,
       ),
     ]);
   return {

@@ -10,12 +10,7 @@ import {GRADES} from '../domain/scheduling';
 import {DEFAULT_SETTINGS} from '../domain/settings';
 import {updateCardPreference} from './cardPreferences';
 import {recordGrade} from './reviews';
-import {
-  buildStudyQueue,
-  countNewCards,
-  listDueCardIds,
-  listNewCardIds,
-} from './studyQueue';
+import {buildStudyQueue, listDueCardIds, listNewCardIds} from './studyQueue';
 
 const YESTERDAY_EVENING = getMarchTime(1, 18);
 const THIS_MORNING = getMarchTime(2, 9);
@@ -158,7 +153,7 @@ test("a group's queue holds only its words, due ones first", async () => {
 describe('count of new cards', () => {
   test('is what remains of the daily goal', async () => {
     await gradeCards(['zh00001', 'zh00002'], THIS_MORNING);
-    expect(await countNewCards(database, buildOptions())).toBe(8);
+    expect(await listNewCardIds(database, buildOptions())).toHaveLength(8);
   });
 
   test('includes own words when the last level is nearly finished', async () => {
@@ -169,6 +164,8 @@ describe('count of new cards', () => {
         .slice(2)
         .map(id => ({id, suspended: false, known: true})),
     });
-    expect(await countNewCards(database, buildOptions({zhLevel: 6}))).toBe(3);
+    expect(
+      await listNewCardIds(database, buildOptions({zhLevel: 6})),
+    ).toHaveLength(3);
   });
 });

@@ -30,13 +30,15 @@ const getChineseRanks = async (database, text) => {
   const rows = await database.getAllAsync(
     `SELECT form, min(rank) AS rank FROM (
        SELECT term AS form, CAST(substr(entryId, 3) AS INTEGER) AS rank
-       FROM json_each(?) AS characters CROSS JOIN dictionary.searchTerms
+       FROM json_each($characters) AS characters CROSS JOIN dictionary.searchTerms
        WHERE lang = 'zh' AND field = ${SEARCH_FIELDS.headword} AND NOT isInfix
          AND term BETWEEN characters.value AND characters.value || char(0x10ffff)
        UNION ALL
-       SELECT headword, ${OWN_WORD_RANK} FROM words WHERE lang = 'zh' AND NOT deleted
+       SELECT headword, ${OWN_WORD_RANK} FROM json_each($characters) AS characters CROSS JOIN words
+       WHERE lang = 'zh' AND NOT deleted
+         AND headword COLLATE NOCASE BETWEEN characters.value AND characters.value || char(0x10ffff)
      ) GROUP BY form`,
-    [JSON.stringify(listHanCharacters(text))],
+    {$characters: JSON.stringify(listHanCharacters(text))},
   );
   return new Map(rows.map(({form, rank}) => [form, rank]));
 };

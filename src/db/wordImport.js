@@ -1,4 +1,4 @@
-import {v4 as createUuid} from 'uuid';
+import {v7 as createUuid} from 'uuid';
 import {getMajorityLanguage, planImport} from '../domain/importPlan';
 import {ImportError, parseWordList} from '../domain/wordImport';
 import {findEntriesByForms} from './dictionary';

@@ -10,20 +10,23 @@ import {convertEntry, convertWord, listStudyItems} from './studyItems';
 const MAX_OWN_WORD_MATCH_COUNT = 5;
 const RELATED_WORD_COUNT = 3;
 
+// The first condition rejects most rows before the second one builds its strings.
+const matchGloss = text => `(instr(meaningMn, ${text})
+  AND instr(', ' || replace(meaningMn, ';', ',') || ',', ', ' || ${text} || ','))`;
+
 /** Lists the own words whose headword, or one of whose glosses, equals `query`. */
 const searchOwnWords = async (database, {query, lang}) => {
   const text = normalizeHeadword(query);
   const rows = await database.getAllAsync(
-    `SELECT *, ', ' || replace(meaningMn, ';', ',') || ',' AS glosses FROM words
-     WHERE NOT deleted AND lang = $lang AND (
-       headword = $text COLLATE NOCASE
-       OR instr(glosses, ', ' || $text || ',') OR instr(glosses, ', ' || $lowerCaseText || ','))
-     LIMIT $limit`,
+    `SELECT * FROM words WHERE id IN (
+       SELECT id FROM words WHERE NOT deleted AND lang = $lang AND (
+         headword = $text COLLATE NOCASE OR ${matchGloss('$text')} OR ${matchGloss('$lowerCaseText')})
+       LIMIT ${MAX_OWN_WORD_MATCH_COUNT})
+     ORDER BY headword`,
     {
       $lang: lang,
       $text: text,
       $lowerCaseText: text.toLowerCase(),
-      $limit: MAX_OWN_WORD_MATCH_COUNT,
     },
   );
   return rows.map(row => parseRecord('words', row));

@@ -6,6 +6,7 @@ import {
   removeDuplicateCharacters,
   selectSessionCharacters,
 } from '../domain/writingSession';
+import {listDeckItems} from './decks';
 import {getSettings} from './settings';
 import {listStudyItems} from './studyItems';
 
@@ -13,8 +14,7 @@ const RECENT_LOG_COUNT = 300;
 const CANDIDATE_WORD_COUNT = 40;
 const RECENT_ATTEMPT_DAY_COUNT = 14;
 
-const listCardCharacters = async (database, cardIds) => {
-  const items = await listStudyItems(database, cardIds);
+const listItemCharacters = async (database, items) => {
   const characters = removeDuplicateCharacters(
     items.filter(item => item.lang === 'zh').flatMap(listWordCharacters),
   );
@@ -30,7 +30,7 @@ const listCardCharacters = async (database, cardIds) => {
   };
 };
 
-const listRecentCardIds = async database => {
+const listRecentItems = async database => {
   const rows = await database.getAllAsync(
     `SELECT cardId FROM (
        SELECT cardId, reviewedAt FROM reviewLogs WHERE NOT deleted ORDER BY localDate DESC LIMIT ?
@@ -38,16 +38,16 @@ const listRecentCardIds = async database => {
      WHERE cardId NOT LIKE 'en%' GROUP BY cardId ORDER BY max(reviewedAt) DESC LIMIT ?`,
     [RECENT_LOG_COUNT, CANDIDATE_WORD_COUNT],
   );
-  return rows.map(row => row.cardId);
+  return listStudyItems(
+    database,
+    rows.map(row => row.cardId),
+  );
 };
 
-const listLevelCardIds = async database => {
-  const {hskSyllabus, zhLevel} = await getSettings(database);
-  const rows = await database.getAllAsync(
-    'SELECT entryId FROM dictionary.levelEntries WHERE syllabus = ? AND level = ? ORDER BY entryId LIMIT ?',
-    [hskSyllabus, zhLevel, CANDIDATE_WORD_COUNT],
-  );
-  return rows.map(row => row.entryId);
+const listLevelItems = async database => {
+  const settings = await getSettings(database);
+  const deck = {lang: 'zh', level: settings.zhLevel};
+  return listDeckItems(database, {deck, settings, limit: CANDIDATE_WORD_COUNT});
 };
 
 const getLastWrittenDates = async (database, today) => {
@@ -61,8 +61,8 @@ const getLastWrittenDates = async (database, today) => {
 
 const listSuggestedCharacters = async (database, today) => {
   const [studied, level] = await Promise.all(
-    [listRecentCardIds, listLevelCardIds].map(async listCardIds =>
-      listCardCharacters(database, await listCardIds(database)),
+    [listRecentItems, listLevelItems].map(async listItems =>
+      listItemCharacters(database, await listItems(database)),
     ),
   );
   const characters = selectSessionCharacters({
@@ -92,7 +92,10 @@ const loadCharacter = async (database, character) => {
  */
 export const buildWritingQueue = async (database, {cardId, now}) => {
   const {characters, skippedChars} = cardId
-    ? await listCardCharacters(database, [cardId])
+    ? await listItemCharacters(
+        database,
+        await listStudyItems(database, [cardId]),
+      )
     : await listSuggestedCharacters(database, getLocalDate(now));
   return {
     characters: await Promise.all(

@@ -1,5 +1,5 @@
 import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
-import {openSqlite} from '../../test/database';
+import {DICTIONARY_PATH, openSqlite} from '../../test/database';
 import {MIGRATIONS} from '../db/migrations';
 import {createAccountDatabases} from './accountDatabase';
 
@@ -9,7 +9,7 @@ jest.mock('expo-sqlite', () => ({
 }));
 
 const {openDatabase, deleteDatabase} = createAccountDatabases(
-  async () => ':memory:',
+  async () => DICTIONARY_PATH,
 );
 
 const getOpenedFileName = async userId => {
