@@ -1,5 +1,6 @@
 from app.friends.models import Friendship, UserBlock
 from app.oauth.models import OAuthIdentity
+from app.users.schemas import AccountExport
 from tests.network import get_error
 from tests.records import build_review_log, build_word, sync_records
 
@@ -10,6 +11,19 @@ def test_export_holds_the_account_and_its_records(client):
     assert export["account"]["authId"] == "learner@example.com"
     assert [word["meaningMn"] for word in export["records"]["words"]] == ["алим"]
     assert [log["localDate"] for log in export["records"]["reviewLogs"]] == ["2026-03-02"]
+
+
+def test_export_matches_its_schema(client):
+    export = client.get("/account/export").json()
+    assert AccountExport.model_validate(export).model_dump(mode="json", by_alias=True) == export
+
+
+def test_export_holds_the_rows_of_every_chunk(client, monkeypatch):
+    monkeypatch.setattr("app.users.export.CHUNK_ROW_COUNT", 2)
+    logs = [build_review_log() for _ in range(5)]
+    sync_records(client, reviewLogs=logs)
+    exported_logs = client.get("/account/export").json()["records"]["reviewLogs"]
+    assert sorted(log["id"] for log in exported_logs) == sorted(log["id"] for log in logs)
 
 
 def test_export_omits_records_of_other_users(client, create_client):
