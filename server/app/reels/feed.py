@@ -65,7 +65,9 @@ def build_feed_statement(
 
 def get_feed_page(session: Session, settings: Settings, user: User, query: ReelQuery) -> ReelPage:
     cursor = parse_cursor(query.cursor) if query.cursor else None
-    started_at = cursor.started_at if cursor else get_current_time()
+    now = get_current_time()
+    # The client sends the cursor, and a future `started_at` would select scheduled reels.
+    started_at = min(cursor.started_at, now) if cursor else now
     allowance = get_allowance(session, user)
     is_at_limit = allowance.remaining_count == 0
 

@@ -1,5 +1,7 @@
+import json
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -56,6 +58,17 @@ def test_paging_while_viewing_returns_each_reel_once(premium_client, session):
         received_ids += page_ids
         cursor = page["nextCursor"]
     assert sorted(received_ids) == sorted(reel_ids)
+
+
+def test_cursor_with_a_future_start_reveals_no_scheduled_reel(premium_client, session):
+    create_reels(session, 1, published_at=get_current_time() + timedelta(days=1))
+    cursor = {
+        "started_at": "2999-01-01T00:00:00Z",
+        "viewed_at": "1970-01-01T00:00:00Z",
+        "published_at": "2999-01-01T00:00:00Z",
+        "reel_id": str(uuid4()),
+    }
+    assert list_feed_ids(premium_client, cursor=json.dumps(cursor)) == []
 
 
 @pytest.mark.parametrize("params", [{"cursor": "x"}, {"cursor": "{}"}, {"tag": "news"}])
