@@ -68,5 +68,6 @@ ERRORS = {
     "video_discarded": "Алдаагаа засаад видеогоо дахин сонгоорой.",
     "video_too_large": f"Видеоны хэмжээ {MAX_VIDEO_SIZE}-аас хэтэрсэн байна.",
     "video_too_long": f"Видео {MAX_VIDEO_DURATION}аас урт байна.",
+    "video_truncated": "Видео файл дутуу байна. Бүтэн файлыг нь сонгоорой.",
     "video_unsupported": "H.264 дүрс, AAC дуутай MP4 файл сонгоорой.",
 }

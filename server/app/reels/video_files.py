@@ -31,6 +31,12 @@ def has_supported_codecs(container: InputContainer) -> bool:
     )
 
 
+def calculate_min_byte_count(container: InputContainer) -> int:
+    """Return the file size that the samples in the index of `container` require."""
+    entries = (entry for stream in container.streams for entry in stream.index_entries)
+    return max((entry.pos + entry.size for entry in entries), default=0)
+
+
 def validate_video(file: BinaryIO) -> None:
     """Check the content of `file`; its name and declared media type are ignored."""
     byte_count = file.seek(0, os.SEEK_END)
@@ -42,10 +48,14 @@ def validate_video(file: BinaryIO) -> None:
         with av.open(file, "r", format="mp4") as container:
             is_supported = has_supported_codecs(container)
             duration_seconds = (container.duration or 0) / av.time_base
+            min_byte_count = calculate_min_byte_count(container)
     except (av.FFmpegError, OSError, ValueError):
         is_supported = False
     if not is_supported:
         raise ApiError(422, "video_unsupported", "video must be MP4 with H.264 and AAC")
+    if byte_count < min_byte_count:
+        message = f"video index requires {min_byte_count} bytes; got {byte_count}"
+        raise ApiError(422, "video_truncated", message)
     if duration_seconds > MAX_VIDEO_SECONDS:
         message = f"video must last at most {MAX_VIDEO_SECONDS} s; got {duration_seconds}"
         raise ApiError(422, "video_too_long", message)

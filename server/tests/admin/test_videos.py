@@ -1,3 +1,4 @@
+import re
 from datetime import timedelta
 
 import pytest
@@ -57,6 +58,7 @@ def test_unpublished_video_is_served_to_the_editor_only(editor, client, reel_id,
         (lambda: b"plain text with an .mp4 name", "video_unsupported"),
         (lambda: VIDEO[:200], "video_unsupported"),
         (lambda: encode_video("mpeg4"), "video_unsupported"),
+        (lambda: VIDEO[:-1], "video_truncated"),
         (lambda: encode_video(duration_seconds=185), "video_too_long"),
         (lambda: VIDEO + bytes(MAX_VIDEO_BYTES), "video_too_large"),
     ],
@@ -80,6 +82,11 @@ def test_replaced_video_file_is_deleted(editor, reel_id, media_directory):
 def test_removed_video_file_is_deleted(editor, reel_id, media_directory):
     submit_reel(editor, reel_id, remove_video="on")
     assert list(media_directory.iterdir()) == []
+
+
+def test_invalid_form_keeps_the_removal_checked(editor, reel_id):
+    response = submit_reel(editor, reel_id, remove_video="on", title="")
+    assert re.search(r'name="remove_video"\s+checked', response.text)
 
 
 def test_deleting_a_viewed_reel_deletes_its_file(editor, reel_id, video_url, media_directory):

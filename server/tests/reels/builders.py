@@ -1,5 +1,5 @@
-import io
 from datetime import timedelta
+from tempfile import NamedTemporaryFile
 
 import av
 
@@ -41,10 +41,11 @@ def list_feed_ids(client, **params):
 
 
 def encode_video(codec_name="libx264", duration_seconds=2):
-    file = io.BytesIO()
-    with av.open(file, "w", format="mp4") as container:
-        stream = container.add_stream(codec_name, rate=1, width=16, height=16, pix_fmt="yuv420p")
-        for _ in range(duration_seconds):
-            container.mux(stream.encode(av.VideoFrame(16, 16, "yuv420p")))
-        container.mux(stream.encode())
-    return file.getvalue()
+    # faststart puts the index before the samples, and needs a named file.
+    with NamedTemporaryFile(suffix=".mp4") as file:
+        with av.open(file.name, "w", options={"movflags": "faststart"}) as container:
+            stream = container.add_stream(codec_name, 1, width=16, height=16, pix_fmt="yuv420p")
+            for _ in range(duration_seconds):
+                container.mux(stream.encode(av.VideoFrame(16, 16, "yuv420p")))
+            container.mux(stream.encode())
+        return file.read()

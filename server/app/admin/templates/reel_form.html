@@ -38,7 +38,12 @@
       <p class="caption">{{ strings.VIDEO_HINT }}</p>
     </div>
     {% if reel and reel.video_name %}
-    <div><label class="chip"><input type="checkbox" name="remove_video"> Одоогийн видеог хасах</label></div>
+    <div>
+      <label class="chip">
+        <input type="checkbox" name="remove_video" {% if form.should_remove_video %}checked{% endif %}>
+        Одоогийн видеог хасах
+      </label>
+    </div>
     {% endif %}
     {{ macros.render_error(error_codes.get("video")) }}
 
