@@ -11,6 +11,8 @@ from app.speech.framing import SAMPLE_RATE, FloatArray
 
 # The phone stops at 3 s; its timer and the encoder's padding can both overshoot.
 MAX_DURATION_SECONDS = 4.0
+# The resampler's time and memory grow with the sample rate that a header states.
+MAX_SAMPLE_RATE = 192_000
 
 # FFmpeg's other demuxers include playlists, which open the files and URLs that they name.
 ALLOWED_DEMUXERS = ("m4a", "webm", "mp3", "wav")
@@ -65,6 +67,10 @@ def _read_resampled_frames(container: InputContainer) -> Iterator[av.AudioFrame]
     # Frames are counted because a header's duration can be absent or false.
     duration_seconds = 0.0
     for frame in container.decode(stream):
+        if frame.sample_rate > MAX_SAMPLE_RATE:
+            raise UndecodableClipError(
+                f"clip's sample rate must be at most {MAX_SAMPLE_RATE} Hz; got {frame.sample_rate}"
+            )
         duration_seconds += frame.samples / frame.sample_rate
         if duration_seconds > MAX_DURATION_SECONDS:
             raise ClipTooLongError(f"clip duration must be at most {MAX_DURATION_SECONDS} s")

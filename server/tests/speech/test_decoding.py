@@ -21,6 +21,11 @@ def test_rejects_a_small_file_with_a_long_duration():
         decode_clip(encode_wav(np.zeros(10_000), sample_rate=1))
 
 
+def test_rejects_a_sample_rate_above_the_limit():
+    with pytest.raises(UndecodableClipError, match="got 1000003"):
+        decode_clip(encode_wav(np.zeros(10_000), sample_rate=1_000_003))
+
+
 @pytest.mark.parametrize(
     "clip",
     [
