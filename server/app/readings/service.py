@@ -7,10 +7,18 @@ from pypinyin import Style, lazy_pinyin
 
 from app.readings.ipa import convert_to_ipa
 
+# pypinyin's phrases apply tone sandhi to 一 and 不, while a headword shows dictionary tones.
+DICTIONARY_READINGS = {("一", "yí"): "yī", ("一", "yì"): "yī", ("不", "bú"): "bù"}
+
 
 def find_pinyin(headword: str) -> str | None:
     syllables = lazy_pinyin(headword, style=Style.TONE, errors="ignore")
-    return " ".join(syllables) if len(syllables) == len(headword) else None
+    if len(syllables) != len(headword):
+        return None
+    return " ".join(
+        DICTIONARY_READINGS.get((character, syllable), syllable)
+        for character, syllable in zip(headword, syllables, strict=True)
+    )
 
 
 @cache
