@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import TypeVar
 
 import httpx2
@@ -27,6 +28,7 @@ class LanguageModel:
     """Client of a chat-completions endpoint."""
 
     def __init__(self, settings: LanguageModelSettings) -> None:
+        self.timeout = timedelta(seconds=settings.timeout_seconds)
         self._model_name = settings.name
         self._http_client = httpx2.Client(
             base_url=settings.api_url, timeout=settings.timeout_seconds

@@ -8,11 +8,11 @@ from app.ai.service import get_source, read_explanation, start_generation
 from app.auth.dependencies import CurrentUser
 from app.dependencies import ServicesDep, SessionDep
 from app.errors import ApiError
-from app.rate_limits.service import RateLimit, enforce_rate_limit
+from app.rate_limits.service import RateLimit, decrement_request_count, enforce_rate_limit
 from app.schemas import CardId
 from app.users.models import User
 
-# A cached explanation is not counted.
+# A cached explanation and a job that could not be enqueued are not counted.
 GENERATION_LIMIT = RateLimit("explanation_generation", 60, timedelta(hours=1))
 
 router = APIRouter(prefix="/ai", tags=["ai"])
@@ -44,7 +44,11 @@ def request_explanation(
     if response.status != "failed":
         return response
     enforce_rate_limit(session, GENERATION_LIMIT, user.id)
-    start_generation(session, services.job_queue, source)
+    try:
+        start_generation(session, services.job_queue, source)
+    except ApiError:
+        decrement_request_count(session, GENERATION_LIMIT, user.id)
+        raise
     return ExplanationResponse(status="pending")
 
 

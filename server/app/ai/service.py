@@ -17,8 +17,8 @@ from app.errors import ApiError
 from app.hashing import hash_text
 from app.words.models import Word
 
-# A job with no result after this long counts as failed, and can be requested again.
-JOB_TIMEOUT = timedelta(minutes=5)
+# A job that no worker has started after this long counts as failed, and can be requested again.
+JOB_START_TIMEOUT = timedelta(minutes=5)
 
 
 @dataclass(frozen=True)
@@ -69,11 +69,11 @@ def start_generation(session: Session, job_queue: Celery, source: ExplanationSou
             cache_key=source.cache_key,
             user_id=source.owner_id,
             entry=source.entry.model_dump(),
-            deadline=now + JOB_TIMEOUT,
+            deadline=now + JOB_START_TIMEOUT,
         )
         .on_conflict_do_update(
             index_elements=["cache_key"],
-            set_={"deadline": now + JOB_TIMEOUT},
+            set_={"deadline": now + JOB_START_TIMEOUT},
             where=col(CachedExplanation.deadline) <= now,
         )
         .returning(key_column)

@@ -3,7 +3,7 @@ from datetime import timedelta
 from kombu.exceptions import OperationalError
 
 from app.ai.router import GENERATION_LIMIT
-from app.ai.service import JOB_TIMEOUT
+from app.ai.service import JOB_START_TIMEOUT
 from app.clock import get_current_time
 from app.rate_limits.service import enforce_rate_limit
 from app.settings import Settings
@@ -12,8 +12,8 @@ from tests.network import get_error
 from tests.records import build_word, sync_records
 
 
-def exhaust_generation_limit(session, client):
-    for _ in range(GENERATION_LIMIT.max_request_count):
+def exhaust_generation_limit(session, client, remaining_count=0):
+    for _ in range(GENERATION_LIMIT.max_request_count - remaining_count):
         enforce_rate_limit(session, GENERATION_LIMIT, client.user_id)
 
 
@@ -58,7 +58,7 @@ def test_users_share_one_job_and_its_result(client, create_premium_client, job_q
 
 def test_lost_job_fails_and_can_be_requested_again(client, job_queue, time_machine):
     request_explanation(client)
-    time_machine.move_to(get_current_time() + JOB_TIMEOUT)
+    time_machine.move_to(get_current_time() + JOB_START_TIMEOUT)
     assert poll_explanation(client)["status"] == "failed"
     request_explanation(client)
     assert job_queue.send_task.call_count == 2
@@ -73,6 +73,13 @@ def test_broker_outage_leaves_no_pending_job(client, job_queue):
 def test_generation_is_rate_limited(client, session):
     exhaust_generation_limit(session, client)
     assert get_error(request_explanation(client)) == (429, "rate_limited")
+
+
+def test_broker_outage_is_exempt_from_the_limit(client, session, job_queue):
+    exhaust_generation_limit(session, client, remaining_count=1)
+    job_queue.send_task.side_effect = [OperationalError, None]
+    request_explanation(client)
+    assert request_explanation(client).status_code == 200
 
 
 def test_cached_explanation_is_exempt_from_the_limit(
