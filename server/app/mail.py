@@ -21,6 +21,11 @@ class MailUnavailableError(ApiError):
         super().__init__(503, "mail_unavailable", "mail server is unavailable")
 
 
+class EmailRefusedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(400, "email_refused", "mail server refused the recipient")
+
+
 class SmtpMailer:
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
@@ -37,9 +42,14 @@ class SmtpMailer:
         message.set_content(body)
         try:
             asyncio.run(asyncio.wait_for(self._deliver_message(message), SMTP_TIMEOUT_SECONDS))
-        # SMTPNotSupported is for a non-ASCII address and a server without SMTPUTF8.
-        except (aiosmtplib.SMTPRecipientsRefused, aiosmtplib.SMTPNotSupported):
-            raise ApiError(400, "email_refused", "mail server refused the recipient") from None
+        except aiosmtplib.SMTPRecipientsRefused as error:
+            reply_code = error.recipients[0].code
+            logger.warning("SMTP server refused the recipient: %d", reply_code)
+            is_permanent = reply_code >= 500
+            raise (EmailRefusedError if is_permanent else MailUnavailableError) from None
+        except aiosmtplib.SMTPNotSupported:
+            # The address is not ASCII, and the server lacks SMTPUTF8.
+            raise EmailRefusedError from None
         except (aiosmtplib.SMTPException, OSError) as error:
             # The exception text can hold the recipient's address.
             logger.error("SMTP delivery failed: %s", type(error).__name__)
