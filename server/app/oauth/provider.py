@@ -19,8 +19,16 @@ from app.schemas import NonBlankText
 PROVIDER_TIMEOUT_SECONDS = 8
 CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
 CLOCK_TOLERANCE = timedelta(minutes=1)
-# KeyError and ValueError come from a response that lacks a field or is not JSON.
-PROVIDER_FAILURES = (httpx2.HTTPError, AuthlibBaseError, jwt.PyJWTError, KeyError, ValueError)
+PROVIDER_FAILURES = (
+    httpx2.HTTPError,
+    AuthlibBaseError,
+    jwt.PyJWTError,
+    # PyJWKClient does not wrap a connection reset.
+    OSError,
+    # A response lacks a field or is not JSON.
+    KeyError,
+    ValueError,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -39,6 +47,8 @@ class OAuthProvider:
     def __init__(self, settings: ProviderSettings) -> None:
         self.name = settings.name
         self._settings = settings
+        # Raises at startup if the signing key is invalid.
+        self._create_client_secret()
 
     def create_authorization_url(self, request: OAuthRequest) -> str:
         with self._create_client() as client:

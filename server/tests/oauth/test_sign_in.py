@@ -1,6 +1,8 @@
 import re
 from datetime import timedelta
+from unittest.mock import patch
 
+import jwt
 import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
 from pydantic import SecretStr
@@ -161,6 +163,18 @@ def test_refused_client_secret_is_reported(anonymous_client, configure_provider)
 def test_unreachable_provider_is_reported(anonymous_client, configure_provider):
     configure_provider("google", token_url=f"http://127.0.0.1:{find_free_port()}")
     assert get_return_url(anonymous_client) == FAILED_URL
+
+
+def test_connection_reset_of_the_key_request_is_reported(anonymous_client):
+    with patch("http.client.HTTPConnection.getresponse", side_effect=ConnectionResetError):
+        assert get_return_url(anonymous_client) == FAILED_URL
+
+
+def test_invalid_signing_key_is_refused_at_startup(provider_settings, configure_provider):
+    signing_key = provider_settings["apple"].client_secret
+    invalid_key = signing_key.model_copy(update={"private_key": SecretStr("TEXT_OF_THE_P8_FILE")})
+    with pytest.raises(jwt.InvalidKeyError):
+        configure_provider("apple", client_secret=invalid_key)
 
 
 @pytest.mark.parametrize("provider_id", ["google", "facebook"])
