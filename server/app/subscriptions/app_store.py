@@ -21,6 +21,9 @@ from app.subscriptions.stores import (
 )
 
 TOKEN_LIFETIME = timedelta(minutes=5)
+# An invalid or unknown transaction id, or an unknown account. Apple's other 400 and 404 codes are
+# retryable, or refer to the server's settings.
+INVALID_PURCHASE_ERROR_CODES = (4000006, 4000008, 4040001, 4040005, 4040010)
 
 
 class AppStoreStatus(IntEnum):
@@ -61,6 +64,10 @@ class SubscriptionGroup(ApiModel):
 
 class StatusResponse(ApiModel):
     data: list[SubscriptionGroup] = Field(default_factory=list)
+
+
+class ErrorPayload(ApiModel):
+    error_code: int
 
 
 def convert_transaction(item: LastTransaction) -> StorePurchase:
@@ -109,7 +116,9 @@ class AppStoreClient:
             if sandbox_response.status_code != 404:
                 response = sandbox_response
         if response.status_code in (400, 404):
-            raise InvalidPurchaseError("the App Store does not know purchaseToken")
+            error_code = ErrorPayload.model_validate_json(response.content).error_code
+            if error_code in INVALID_PURCHASE_ERROR_CODES:
+                raise InvalidPurchaseError(f"the App Store refused purchaseToken: {error_code}")
         return StatusResponse.model_validate_json(response.raise_for_status().content)
 
     def _create_token(self) -> str:

@@ -80,7 +80,9 @@ class GooglePlayClient:
             response = self._http_client.get(url)
             # 410 is for a subscription that expired more than 60 days ago.
             if response.status_code in (400, 404, 410):
-                raise InvalidPurchaseError("Google Play does not know purchaseToken")
+                raise InvalidPurchaseError(
+                    f"Google Play refused purchaseToken: {response.status_code}"
+                )
             content = response.raise_for_status().content
             return convert_purchase(SubscriptionPurchase.model_validate_json(content))
 

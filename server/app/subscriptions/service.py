@@ -1,4 +1,3 @@
-import logging
 from contextlib import suppress
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -17,11 +16,8 @@ PRODUCT_IDS = ("toti_premium_monthly", "toti_premium_yearly")
 # Bounds how long a cancellation, a refund or a recovered payment goes unnoticed.
 MAX_REFRESH_INTERVAL = timedelta(hours=6)
 MIN_REFRESH_INTERVAL = timedelta(minutes=1)
-RETRY_DELAY = timedelta(minutes=15)
 # Both stores retry a failed renewal for at most this long.
 RECOVERY_PERIOD = timedelta(days=60)
-
-logger = logging.getLogger(__name__)
 
 
 def get_latest_subscription(session: Session, user_id: UUID) -> Subscription | None:
@@ -50,8 +46,6 @@ def save_purchase(
 ) -> Subscription:
     """Bind the purchase to one account, set `premium_until`, and commit."""
     now = get_current_time()
-    # A row lock cannot serialise two first requests for one token, because no row exists yet.
-    acquire_advisory_lock(session, f"purchase:{request.purchase_token}")
     key = (request.store, request.purchase_token)
     previous = session.get(Subscription, key, populate_existing=True)
 
@@ -92,6 +86,9 @@ def apply_purchase(
     store_client = store_clients.get(request.store)
     if store_client is None:
         raise InvalidPurchaseError(f"store {request.store} is not configured")
+    # The lock covers the fetch, so that an older state cannot overwrite a newer one. It is
+    # advisory, because a new token has no row.
+    acquire_advisory_lock(session, f"purchase:{request.purchase_token}")
     purchase = store_client.fetch_purchase(request.purchase_token)
     if purchase.product_id not in PRODUCT_IDS:
         raise InvalidPurchaseError(f"productId must be in {PRODUCT_IDS}; got {purchase.product_id}")
@@ -101,28 +98,3 @@ def apply_purchase(
         with suppress(ApiError):
             store_client.acknowledge_purchase(purchase.product_id, request.purchase_token)
     return subscription
-
-
-def claim_due_subscription(session: Session) -> Subscription | None:
-    """Postpone the most overdue subscription by RETRY_DELAY, so other workers skip it. Commits."""
-    subscription = session.exec(
-        select(Subscription)
-        .where(col(Subscription.next_refresh_at) <= get_current_time())
-        .order_by(col(Subscription.next_refresh_at))
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    ).first()
-    if subscription:
-        schedule_refresh(subscription, RETRY_DELAY)
-    session.commit()
-    return subscription
-
-
-def refresh_due_subscriptions(session: Session, store_clients: dict[str, StoreClient]) -> None:
-    """Update each due subscription from its store. One that fails keeps its state and access."""
-    while subscription := claim_due_subscription(session):
-        request = PurchaseRequest.model_validate(subscription)
-        try:
-            apply_purchase(session, store_clients, request, subscription.user_id)
-        except ApiError as error:
-            logger.warning("refresh of a %s subscription failed: %s", request.store, error.code)

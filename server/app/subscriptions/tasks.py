@@ -5,7 +5,7 @@ from celery.schedules import crontab
 from sqlalchemy import Engine
 
 from app.job_queue import register_periodic_task
-from app.subscriptions.service import refresh_due_subscriptions
+from app.subscriptions.refresh import refresh_due_subscriptions
 from app.subscriptions.stores import StoreClient
 
 REFRESH_TASK_NAME = "refresh_subscriptions"

@@ -12,6 +12,10 @@ from dev.stand_in.purchases import GRACE_PERIOD, Purchase, purchases_by_token
 from dev.store_settings import APPLICATION_ID
 
 MAX_TOKEN_LIFETIME_SECONDS = 3600
+# Apple authorizes Production only after the app's first release.
+AUTHORIZED_ENVIRONMENTS = ("Production", "Sandbox")
+INVALID_TRANSACTION_CODE = 4000006
+TRANSACTION_NOT_FOUND_CODE = 4040010
 SIGNING_KEY = jwt.Key.load(ec.generate_private_key(ec.SECP256R1()), "ES256")
 STATUS_CODES = {"active": 1, "cancelled": 1, "expired": 2, "on_hold": 3, "grace": 4, "refunded": 5}
 
@@ -29,6 +33,11 @@ def is_authorized(authorization: str) -> bool:
         and (claims["aud"], claims["bid"]) == ("appstoreconnect-v1", APPLICATION_ID)
         and 0 < claims["exp"] - claims["iat"] <= MAX_TOKEN_LIFETIME_SECONDS
     )
+
+
+def create_error_response(error_code: int, message: str) -> Response:
+    """The first three digits of `error_code` are the HTTP status."""
+    return JSONResponse({"errorCode": error_code, "errorMessage": message}, error_code // 10_000)
 
 
 def build_last_transaction(purchase: Purchase) -> dict[str, Any]:
@@ -64,15 +73,13 @@ def build_last_transaction(purchase: Purchase) -> dict[str, Any]:
 def get_subscription_statuses(
     environment: str, transaction_id: str, authorization: Annotated[str, Header()]
 ) -> Response:
-    if not is_authorized(authorization):
+    if environment not in AUTHORIZED_ENVIRONMENTS or not is_authorized(authorization):
         return PlainTextResponse("Unauthenticated", 401)
     if not transaction_id.isdigit():
-        return JSONResponse({"errorCode": 4000006, "errorMessage": "Invalid transaction id."}, 400)
+        return create_error_response(INVALID_TRANSACTION_CODE, "Invalid transaction id.")
     purchase = purchases_by_token.get(transaction_id)
     if not purchase or purchase.state == "pending" or purchase.environment != environment:
-        return JSONResponse(
-            {"errorCode": 4040010, "errorMessage": "Transaction id not found."}, 404
-        )
+        return create_error_response(TRANSACTION_NOT_FOUND_CODE, "Transaction id not found.")
     group = {
         "subscriptionGroupIdentifier": "20000001",
         "lastTransactions": [build_last_transaction(purchase)],

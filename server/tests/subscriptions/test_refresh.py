@@ -1,20 +1,19 @@
+from concurrent.futures import ThreadPoolExecutor, wait
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from sqlmodel import select
 
 from app.clock import get_current_time
+from app.errors import ApiError
 from app.subscriptions.models import Subscription
-from app.subscriptions.service import (
-    MAX_REFRESH_INTERVAL,
-    RECOVERY_PERIOD,
-    RETRY_DELAY,
-    refresh_due_subscriptions,
-)
+from app.subscriptions.refresh import MAX_RUN_DURATION, RETRY_DELAY, refresh_due_subscriptions
+from app.subscriptions.service import MAX_REFRESH_INTERVAL, RECOVERY_PERIOD
 from app.subscriptions.tasks import REFRESH_TASK_NAME
 from app.worker import create_worker
 from tests.network import find_free_port
-from tests.subscriptions.purchases import create_subscription, load_user, set_state
+from tests.subscriptions.purchases import create_subscription, load_user, set_state, submit_token
 
 
 @pytest.fixture
@@ -85,6 +84,39 @@ def test_store_outage_keeps_the_state_until_a_retry(
     configure_store("google_play")
     refresh_after(RETRY_DELAY)
     assert get_status(session) == "expired"
+
+
+def test_slow_refresh_does_not_overwrite_a_new_payment(
+    client, session, store_clients, time_machine
+):
+    purchase = create_subscription(client, "app_store")
+    set_state(purchase, "expired")
+    time_machine.move_to(get_current_time() + MAX_REFRESH_INTERVAL)
+
+    def fetch_stale_purchase(token):
+        stale_purchase = store_clients["app_store"].fetch_purchase(token)
+        set_state(purchase, "active")
+        purchase.period_end += timedelta(days=30)
+        wait([executor.submit(submit_token, client, "app_store", token)], timeout=1)
+        return stale_purchase
+
+    with ThreadPoolExecutor() as executor:
+        refresh_due_subscriptions(session, {"app_store": Mock(fetch_purchase=fetch_stale_purchase)})
+    assert load_user(session, client).has_premium()
+
+
+def test_run_ends_while_a_store_hangs(client, session, time_machine):
+    for _ in range(2):
+        create_subscription(client, "app_store")
+    time_machine.move_to(get_current_time() + MAX_REFRESH_INTERVAL)
+
+    def simulate_timeout(_token):
+        time_machine.shift(MAX_RUN_DURATION)
+        raise ApiError(503, "store_unavailable", "App Store is unavailable")
+
+    fetch_purchase = Mock(side_effect=simulate_timeout)
+    refresh_due_subscriptions(session, {"app_store": Mock(fetch_purchase=fetch_purchase)})
+    assert fetch_purchase.call_count == 1
 
 
 def test_refreshes_end_after_the_recovery_period(client, session, refresh_after):

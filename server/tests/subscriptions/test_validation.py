@@ -7,6 +7,7 @@ from sqlmodel import select
 from app.settings import Settings
 from app.subscriptions.clients import create_store_clients
 from app.subscriptions.models import Subscription
+from dev.stand_in import app_store
 from tests.network import find_free_port, get_error
 from tests.subscriptions.purchases import (
     buy_product,
@@ -134,3 +135,25 @@ def test_refused_credentials_are_a_temporary_error(client, configure_store):
     configure_store("app_store", bundle_id="mn.other.app")
     token = buy_product(client.user_id).purchase_token
     assert get_error(submit_token(client, "app_store", token)) == (503, "store_unavailable")
+
+
+@pytest.mark.parametrize(
+    "error_code",
+    [
+        pytest.param(4040002, id="account not found, retryable"),
+        pytest.param(4040003, id="app not found"),
+        pytest.param(4040006, id="transaction not found, retryable"),
+        pytest.param(4000002, id="invalid app identifier"),
+    ],
+)
+def test_app_store_error_that_does_not_refuse_the_token_is_temporary(
+    client, monkeypatch, error_code
+):
+    monkeypatch.setattr(app_store, "TRANSACTION_NOT_FOUND_CODE", error_code)
+    assert get_error(submit_token(client, "app_store", "1234567890")) == (503, "store_unavailable")
+
+
+def test_sandbox_purchase_is_accepted_before_the_first_release(client, monkeypatch):
+    monkeypatch.setattr(app_store, "AUTHORIZED_ENVIRONMENTS", ("Sandbox",))
+    token = buy_product(client.user_id, environment="Sandbox").purchase_token
+    assert submit_token(client, "app_store", token).status_code == 200
