@@ -49,8 +49,9 @@ def get_relationships(
             relationships[friendship.user_b] = "friend" if is_accepted else "requestSent"
         else:
             relationships[friendship.user_a] = "friend" if is_accepted else "requestReceived"
-    for blocked_user in list_blocked_users(session, viewer_id):
-        relationships[blocked_user.id] = "blocked"
+    is_blocked = and_(UserBlock.user_id == viewer_id, col(UserBlock.blocked_user_id).in_(user_ids))
+    for blocked_user_id in session.exec(select(UserBlock.blocked_user_id).where(is_blocked)):
+        relationships[blocked_user_id] = "blocked"
     return relationships
 
 

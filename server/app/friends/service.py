@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, union_all
+from sqlalchemy import union_all
 from sqlmodel import Session, col, func, select, tuple_
 
 from app.database import acquire_advisory_lock
@@ -24,15 +24,14 @@ def list_friend_ids(session: Session, user_id: UUID) -> list[UUID]:
     return list(session.scalars(statement))
 
 
-def match_friendship(user_id: UUID, other_id: UUID) -> ColumnElement[bool]:
-    pair = tuple_(col(Friendship.user_a), col(Friendship.user_b))
-    return pair.in_([(user_id, other_id), (other_id, user_id)])
-
-
 def lock_pair(session: Session, user_id: UUID, other_id: UUID) -> Friendship | None:
-    """Serialize the changes between two users, and return their friendship or request."""
-    acquire_advisory_lock(session, f"friendship:{min(user_id, other_id)}:{max(user_id, other_id)}")
-    return session.exec(select(Friendship).where(match_friendship(user_id, other_id))).first()
+    """Serialize the changes of both users, and return their friendship or request."""
+    # A fixed order avoids deadlocks.
+    for locked_id in sorted((user_id, other_id)):
+        acquire_advisory_lock(session, f"friendships:{locked_id}")
+    pair = tuple_(col(Friendship.user_a), col(Friendship.user_b))
+    is_pair = pair.in_([(user_id, other_id), (other_id, user_id)])
+    return session.exec(select(Friendship).where(is_pair)).first()
 
 
 def commit_pair_change(session: Session, user_id: UUID, other_id: UUID) -> None:

@@ -70,15 +70,39 @@ def test_unfriending_applies_to_both_sides(clients):
     assert list_usernames(sender, "ranking") == ["sender"]
 
 
-def test_blocked_user_cannot_see_request_or_unblock(clients):
+def test_blocking_ends_the_friendship(clients):
     sender, recipient = clients
     add_friends(sender, recipient)
     recipient.put(f"/blocks/{sender.user_id}")
-    sender.delete(f"/blocks/{recipient.user_id}")
+    assert list_usernames(recipient, "ranking") == ["recipient"]
     assert list_usernames(sender, "ranking") == ["sender"]
+
+
+def test_blocked_user_cannot_find_the_blocker(clients):
+    sender, recipient = clients
+    recipient.put(f"/blocks/{sender.user_id}")
     assert search_usernames(sender, "recipient") == []
+
+
+def test_search_marks_a_blocked_user(clients):
+    sender, recipient = clients
+    recipient.put(f"/blocks/{sender.user_id}")
+    [profile] = recipient.get("/friends/search", params={"query": "sender"}).json()["users"]
+    assert profile["relationship"] == "blocked"
+
+
+def test_blocked_user_cannot_send_a_request(clients):
+    sender, recipient = clients
+    recipient.put(f"/blocks/{sender.user_id}")
     response = sender.put(f"/friends/requests/{recipient.user_id}")
     assert get_error(response) == (404, "user_not_found")
+
+
+def test_blocked_user_cannot_delete_the_block(clients):
+    sender, recipient = clients
+    recipient.put(f"/blocks/{sender.user_id}")
+    sender.delete(f"/blocks/{recipient.user_id}")
+    assert list_usernames(recipient, "blockedUsers") == ["sender"]
 
 
 def test_mutual_blocks_stay_listed(clients):
@@ -110,14 +134,25 @@ def test_friend_count_is_limited(clients, monkeypatch):
     assert get_error(recipient.put(f"/friends/{sender.user_id}")) == (409, "friend_limit")
 
 
-def test_search_ignores_case_width_spaces_and_the_at_sign(clients):
-    for query in ("rec", " @RECipient ", "ｒｅｃ"):
-        assert search_usernames(clients[0], query) == ["recipient"]
+def test_parallel_requests_stay_within_the_limit(create_client, monkeypatch):
+    monkeypatch.setattr("app.friends.service.MAX_SENT_REQUEST_COUNT", 1)
+    sender, *others = create_named_clients(create_client, *(f"user{index}" for index in range(13)))
+    run_in_parallel(lambda other: sender.put(f"/friends/requests/{other.user_id}"), others)
+    assert len(list_usernames(sender, "sentRequests")) == 1
 
 
-def test_search_has_no_wildcards_and_ignores_addresses(clients):
-    for query in ("", "@", "%", "_", "өдөр", "recipient@example.com", "sender"):
-        assert search_usernames(clients[0], query) == []
+@pytest.mark.parametrize("query", ["rec", " @RECipient ", "ｒｅｃ"])
+def test_search_normalizes_the_query(clients, query):
+    assert search_usernames(clients[0], query) == ["recipient"]
+
+
+@pytest.mark.parametrize("query", ["", "@", "%", "_", "өдөр", "recipient@example.com"])
+def test_search_matches_only_a_username_prefix(clients, query):
+    assert search_usernames(clients[0], query) == []
+
+
+def test_search_omits_the_viewer(clients):
+    assert search_usernames(clients[0], "sender") == []
 
 
 def test_ranking_holds_public_fields_by_weekly_xp(clients, time_machine):
