@@ -13,7 +13,7 @@ from app.subscriptions.stores import StoreClient
 
 @dataclass(frozen=True)
 class Services:
-    """Clients of the outside parties. An entry point hands them to `create_app`."""
+    """Clients of the external services. An entry point hands them to `create_app`."""
 
     job_queue: Celery
     language_model: LanguageModel | None

@@ -1,9 +1,9 @@
 """The credentials that the API and the stand-in OAuth providers share."""
 
 from cryptography.hazmat.primitives.asymmetric import ec
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
 from app.oauth.settings import ProviderSettings
+from dev.keys import encode_private_key
 
 CLIENT_ID = "toti-development"
 CLIENT_SECRET = "development-only-client-secret"
@@ -29,9 +29,7 @@ def create_provider_settings(api_url: str, stand_in_url: str) -> dict[str, Provi
                 "team_id": APPLE_TEAM_ID,
                 "key_id": "DEVELOPMENT",
                 "audience": ISSUER,
-                "private_key": APPLE_KEY.private_bytes(
-                    Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()
-                ).decode(),
+                "private_key": encode_private_key(APPLE_KEY),
             },
         },
     }

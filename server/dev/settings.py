@@ -1,4 +1,4 @@
-"""Development settings: every outside party is played by the stand-in app on this machine."""
+"""Development settings: the stand-in app on this machine simulates every external service."""
 
 import os
 
@@ -29,11 +29,7 @@ def create_dev_settings() -> Settings:
         oauth_providers=create_provider_settings(
             f"http://{BROWSER_HOST}:{API_PORT}", f"http://{BROWSER_HOST}:{STAND_IN_PORT}"
         ),
-        oauth_redirect_urls=[
-            "toti://oauth",
-            f"http://localhost:{BUNDLER_PORT}/oauth",
-            f"http://127.0.0.1:{BUNDLER_PORT}/oauth",
-        ],
+        oauth_redirect_urls=["toti://oauth", *(f"{origin}/oauth" for origin in APP_ORIGINS)],
         admin_cookie_secure=False,
         mail_sender="Тоть <toti@example.com>",
         smtp_host="127.0.0.1",

@@ -1,16 +1,11 @@
 """Store credentials for the stand-in app. Each process generates its own keys."""
 
 from cryptography.hazmat.primitives.asymmetric import ec, rsa
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
-from pydantic import SecretStr
 
 from app.subscriptions.settings import AppStoreSettings, GooglePlaySettings
+from dev.keys import encode_private_key
 
 APPLICATION_ID = "mn.toti.app"
-
-
-def encode_private_key(key: ec.EllipticCurvePrivateKey | rsa.RSAPrivateKey) -> SecretStr:
-    return SecretStr(key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode())
 
 
 def create_app_store_settings(stand_in_url: str) -> AppStoreSettings:

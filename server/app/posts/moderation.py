@@ -17,6 +17,7 @@ from app.posts.schemas import ReportReason
 from app.posts.word_matching import normalize_text
 from app.users.models import User
 
+MAX_LISTED_POST_COUNT = 100
 MAX_BLOCKED_WORD_COUNT = 2000
 MAX_BLOCKED_WORD_LENGTH = 50
 
@@ -29,7 +30,7 @@ class ReportedPost:
     is_author_suspended: bool
 
 
-def list_reported_posts(session: Session, limit: int = 100) -> list[ReportedPost]:
+def list_reported_posts(session: Session) -> list[ReportedPost]:
     """List the posts that await review: hidden ones first, then the oldest."""
     # A hidden post has no reports left if its reporters deleted their accounts.
     post_ids = union(select(PostReport.post_id), select(Post.id).where(col(Post.hidden)))
@@ -40,7 +41,7 @@ def list_reported_posts(session: Session, limit: int = 100) -> list[ReportedPost
         .join(User, col(User.id) == Post.user_id)
         .where(col(Post.id).in_(post_ids))
         .order_by(col(Post.hidden).desc(), col(Post.sequence))
-        .limit(limit)
+        .limit(MAX_LISTED_POST_COUNT)
     )
     return [
         ReportedPost(post, username, Counter(post_reasons), is_author_suspended)

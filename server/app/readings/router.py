@@ -6,8 +6,9 @@ from fastapi import APIRouter, Query
 from app.auth.dependencies import CurrentUser
 from app.dependencies import SessionDep
 from app.rate_limits.service import RateLimit, enforce_rate_limit
-from app.readings.schemas import ReadingQuery, ReadingResponse
+from app.readings.schemas import ReadingResponse
 from app.readings.service import find_ipa, find_pinyin
+from app.words.schemas import HeadwordFields
 
 READING_LIMIT = RateLimit("reading", 1000, timedelta(hours=1))
 
@@ -16,7 +17,7 @@ router = APIRouter(prefix="/readings", tags=["readings"])
 
 @router.get("")
 def get_reading(
-    query: Annotated[ReadingQuery, Query()], user: CurrentUser, session: SessionDep
+    query: Annotated[HeadwordFields, Query()], user: CurrentUser, session: SessionDep
 ) -> ReadingResponse:
     """Return the pinyin or IPA of `headword`; `reading` is null for an unknown word."""
     enforce_rate_limit(session, READING_LIMIT, user.id)

@@ -40,10 +40,11 @@ def find_voiced_segment(candidates: PitchCandidates) -> slice:
     loudest_run = max(voiced_runs, key=lambda run: float(np.sum(10 ** (levels_db[run] / 10))))
     peak_index = loudest_run.start + int(levels_db[loudest_run].argmax())
     peak_db = levels_db[peak_index]
-    noise_floor_db = np.percentile(levels_db, NOISE_FLOOR_PERCENTILE)
-    if peak_db < max(MIN_PEAK_LEVEL_DB, levels_db.min() + MIN_PEAK_TO_NOISE_DB):
-        raise NoSpeechError(f"peak is {peak_db:.0f} dB; noise floor is {noise_floor_db:.0f} dB")
+    min_peak_db = max(MIN_PEAK_LEVEL_DB, levels_db.min() + MIN_PEAK_TO_NOISE_DB)
+    if peak_db < min_peak_db:
+        raise NoSpeechError(f"peak must be at least {min_peak_db:.0f} dB; got {peak_db:.0f}")
 
+    noise_floor_db = np.percentile(levels_db, NOISE_FLOOR_PERCENTILE)
     noise_threshold_db = min(noise_floor_db + NOISE_MARGIN_DB, peak_db - MIN_SYLLABLE_RANGE_DB)
     is_above_noise = levels_db >= noise_threshold_db
     is_above_noise[loudest_run] |= levels_db[loudest_run] >= noise_floor_db + NOISE_MARGIN_DB / 2

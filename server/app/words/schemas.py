@@ -29,20 +29,23 @@ class WordExample(ApiModel):
     mn: Annotated[Text, Field(max_length=300)]
 
 
-class WordRecord(SyncedRecord):
-    id: RecordId
+class HeadwordFields(ApiModel):
     lang: Language
     headword: Text
-    reading: Annotated[Text, Field(max_length=100)]
-    meaning_mn: Meaning
-    examples: Annotated[list[WordExample], Field(max_length=3)]
-    source_entry_id: EntryId | None
-    created_at: EpochMs
 
     @model_validator(mode="after")
     def validate_headword(self) -> Self:
         HEADWORD_ADAPTERS[self.lang].validate_python(self.headword)
         return self
+
+
+class WordRecord(HeadwordFields, SyncedRecord):
+    id: RecordId
+    reading: Annotated[Text, Field(max_length=100)]
+    meaning_mn: Meaning
+    examples: Annotated[list[WordExample], Field(max_length=3)]
+    source_entry_id: EntryId | None
+    created_at: EpochMs
 
 
 class GroupRecord(SyncedRecord):

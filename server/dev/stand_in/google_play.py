@@ -10,6 +10,7 @@ from dev.stand_in.purchases import GRACE_PERIOD, Purchase, purchases_by_token
 from dev.store_settings import APPLICATION_ID
 
 ACCESS_TOKEN = "stand-in-access-token"
+MAX_ASSERTION_LIFETIME_SECONDS = 3600
 PURCHASES_PATH = f"/androidpublisher/v3/applications/{APPLICATION_ID}/purchases"
 SUBSCRIPTION_STATES = {
     "pending": "PENDING",
@@ -59,6 +60,7 @@ def create_access_token(
         grant_type != "urn:ietf:params:oauth:grant-type:jwt-bearer"
         or jwt.get_unverified_header(assertion)["alg"] != "RS256"
         or claims["aud"] != str(request.url)
+        or claims["exp"] - claims["iat"] > MAX_ASSERTION_LIFETIME_SECONDS
         or claims["scope"] != "https://www.googleapis.com/auth/androidpublisher"
     ):
         return JSONResponse({"error": "invalid_grant"}, 400)

@@ -1,4 +1,4 @@
-"""The stand-in app: plays the outside parties, with an in-memory store."""
+"""The stand-in app: simulates the external services, with an in-memory store."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager

@@ -1,4 +1,4 @@
-"""Plays Google, Facebook and Apple sign-in. Its consent page accepts any address."""
+"""Simulates Google, Facebook and Apple sign-in. Its consent page accepts any address."""
 
 import hashlib
 import hmac

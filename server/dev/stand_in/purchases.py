@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from typing import Annotated, Literal
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, HTTPException, Query
 
 from app.clock import get_current_time
 from app.schemas import ApiModel
@@ -63,7 +63,9 @@ def list_purchases(store_account: Annotated[str, Query(alias="storeAccount")]) -
 
 @router.patch("/{purchase_token}")
 def update_purchase(purchase_token: str, update: PurchaseUpdate) -> Purchase:
-    purchase = purchases_by_token[purchase_token]
+    purchase = purchases_by_token.get(purchase_token)
+    if purchase is None:
+        raise HTTPException(404, f"purchase_token {purchase_token} is unknown")
     now = get_current_time().replace(microsecond=0)
     purchase.state = update.state
     if update.state in ("grace", "on_hold", "expired"):
