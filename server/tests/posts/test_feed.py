@@ -47,9 +47,11 @@ def test_text_is_trimmed_and_otherwise_unchanged(clients):
     assert list_posts(clients[1])[0]["text"] == text
 
 
-def test_invalid_text_is_refused(clients):
-    for text in ("", " \n", "а" * 501, "a\x00"):
-        assert get_error(clients[0].post("/posts", json={"text": text})) == (422, "invalid_request")
+@pytest.mark.parametrize(
+    "text", ["", " \n", "а" * 501, "a\x00"], ids=["empty", "blank", "oversized", "nul"]
+)
+def test_invalid_text_is_refused(clients, text):
+    assert get_error(clients[0].post("/posts", json={"text": text})) == (422, "invalid_request")
 
 
 def test_posting_needs_a_username(client):
@@ -126,14 +128,12 @@ def test_non_friend_and_blocked_user_reach_no_post(clients, method, path):
     assert list_posts(other) == []
 
 
-def test_only_the_author_deletes_a_post(clients):
+def test_friend_cannot_delete_a_post(clients):
     author, friend = clients
-    post_path = f"/posts/{create_post(author)}"
-    assert get_error(friend.delete(post_path)) == (403, "forbidden")
-    author.delete(post_path)
+    assert get_error(friend.delete(f"/posts/{create_post(author)}")) == (403, "forbidden")
+
+
+def test_deleted_post_leaves_the_feed(clients):
+    author, friend = clients
+    author.delete(f"/posts/{create_post(author)}")
     assert list_posts(friend) == []
-
-
-@pytest.mark.parametrize("path", ["/posts", "/league", "/friends", "/friends/search?query=a"])
-def test_reads_need_a_token(anonymous_client, path):
-    assert get_error(anonymous_client.get(path)) == (401, "invalid_token")

@@ -44,7 +44,7 @@ def test_blocked_spelling_is_found(text):
         "новшрол",
     ],
 )
-def test_innocent_text_is_accepted(text):
+def test_similar_text_is_not_matched(text):
     assert find_blocked_word(text, WORDS) is None
 
 

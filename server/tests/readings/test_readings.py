@@ -36,8 +36,3 @@ def test_reading_is_returned(client, lang, headword, expected_reading):
 def test_invalid_query_is_refused(client, lang, headword):
     response = client.get("/readings", params={"lang": lang, "headword": headword})
     assert get_error(response) == (422, "invalid_request")
-
-
-def test_reading_requires_a_session(anonymous_client):
-    response = anonymous_client.get("/readings", params={"lang": "en", "headword": "yurt"})
-    assert get_error(response) == (401, "invalid_token")

@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 
 import pytest
@@ -6,6 +5,7 @@ import pytest
 from tests.network import get_error
 from tests.records import build_setting, sync_records
 from tests.reels.builders import create_reels, list_feed_reels, view_reels
+from tests.social import run_in_parallel
 
 # 22:30 in Ulaanbaatar and 23:30 in Seoul.
 START_TIME = datetime(2026, 3, 2, 14, 30, tzinfo=UTC)
@@ -58,8 +58,7 @@ def test_reel_of_yesterday_counts_again(client, reel_ids, time_machine):
 
 
 def test_parallel_views_stay_within_the_limit(client, reel_ids):
-    with ThreadPoolExecutor(12) as executor:
-        results = list(executor.map(lambda reel_id: view_reels(client, [reel_id]), reel_ids))
+    results = run_in_parallel(lambda reel_id: view_reels(client, [reel_id]), reel_ids)
     assert sorted(results) == [[200]] * 5 + [[403]] * 7
 
 

@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime
 
 import pytest
@@ -9,6 +8,7 @@ from app.subscriptions.clients import create_store_clients
 from app.subscriptions.models import Subscription
 from dev.stand_in import app_store
 from tests.network import find_free_port, get_error
+from tests.social import run_in_parallel
 from tests.subscriptions.purchases import (
     buy_product,
     create_subscription,
@@ -70,8 +70,7 @@ def test_purchase_goes_to_its_buyer_whoever_submits_it(client, create_client, se
 def test_purchase_with_no_buyer_goes_to_one_of_concurrent_requesters(create_client, store):
     clients = [create_client(f"learner{index}@example.com") for index in range(4)]
     token = buy_product(account_id=None).purchase_token
-    with ThreadPoolExecutor() as executor:
-        responses = executor.map(lambda client: submit_token(client, store, token), clients)
+    responses = run_in_parallel(lambda client: submit_token(client, store, token), clients)
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
 
 
