@@ -8,6 +8,7 @@ from app.clock import get_current_time
 from app.database import get_table
 from app.oauth.models import OAuthCode, OAuthRequest
 from app.rate_limits.models import RateLimitWindow
+from app.sync.models import PastRevision
 from app.users.models import AccountTombstone
 
 EXPIRING_MODELS: tuple[type[SQLModel], ...] = (
@@ -16,6 +17,7 @@ EXPIRING_MODELS: tuple[type[SQLModel], ...] = (
     EditorSession,
     OAuthCode,
     OAuthRequest,
+    PastRevision,
     RateLimitWindow,
     SignInCode,
 )

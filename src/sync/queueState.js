@@ -3,6 +3,7 @@ import {getSyncMetadata} from '../db/syncQueue';
 const INITIAL_STATE = {
   acknowledgedSequence: 0,
   cursor: 0,
+  revision: null,
   rejected: [],
   hasCompletedPull: false,
 };

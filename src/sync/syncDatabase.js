@@ -8,7 +8,8 @@ import {
 import {syncChanges} from '../services/api/sync';
 import {loadQueueState, saveQueueState} from './queueState';
 
-const DEFAULT_BATCH_SIZE = 1000;
+// The server's limit.
+const DEFAULT_BATCH_SIZE = 2000;
 
 /** Sends one batch, stores one page, and returns the response with the next queue state. */
 const exchangeBatch = async (
@@ -18,7 +19,7 @@ const exchangeBatch = async (
 ) => {
   const response = await syncChanges(
     apiClient,
-    {cursor: state.cursor, changes: batch.changes},
+    {cursor: state.cursor, revision: state.revision, changes: batch.changes},
     signal,
   );
   await storePulledPage(
@@ -42,6 +43,7 @@ const exchangeBatch = async (
     ...state,
     acknowledgedSequence: batch.lastSequence,
     cursor: response.cursor,
+    revision: response.revision,
     rejected: [...state.rejected, ...listRejections('invalid_record')],
     hasCompletedPull: state.hasCompletedPull || isPullComplete,
   };
@@ -101,6 +103,7 @@ export const syncDatabase = async (connection, options) => {
     await saveQueueState(storage, {
       ...(await loadQueueState(connection)),
       cursor: 0,
+      revision: null,
     });
     await exchangeAllBatches(connection, options);
   }

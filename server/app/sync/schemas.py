@@ -1,4 +1,5 @@
 from typing import Annotated, Literal, Self, TypeVar
+from uuid import UUID
 
 from pydantic import ConfigDict, Field, model_validator
 
@@ -71,6 +72,7 @@ class PulledChanges(ApiModel):
 
 class SyncRequest(ApiModel):
     cursor: Annotated[int, Field(ge=0, lt=2**53)]
+    revision: UUID | None = Field(default=None, description="The value received with `cursor`.")
     changes: PushedChanges
 
 
@@ -84,6 +86,7 @@ class SyncResponse(ApiModel):
     changes: PulledChanges
     rejected: list[RejectedRecord]
     cursor: int
+    revision: UUID
     last_sequence: int = Field(description="The pull is complete when `cursor` reaches this value.")
     server_time: int
     user: Account

@@ -14,7 +14,7 @@ from app.users.models import User
 from app.users.schemas import Account
 
 CREDENTIAL_TABLES = ("auth_sessions", "oauth_codes", "push_tokens")
-INTERNAL_TABLES = ("first_reviews",)
+INTERNAL_TABLES = ("first_reviews", "past_revisions")
 OMITTED_COLUMN_SUFFIXES = ("token", "hash", "sequence")
 # A row of these tables belongs to each user that it names.
 SHARED_TABLES = ("friendships",)

@@ -30,6 +30,8 @@ class User(SQLModel, table=True):
 
     # The highest sequence number given to one of this user's synced records.
     last_sequence: int = Field(default=0, sa_type=BigInteger)
+    # Replaced by each sync that writes a record.
+    revision: UUID = Field(default_factory=uuid4)
 
     def has_premium(self) -> bool:
         return self.premium_until is not None and self.premium_until > get_current_time()
