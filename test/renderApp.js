@@ -2,10 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import App from '../App';
 import {createPushFake} from '../dev/push.fake';
-import {ApiError, OFFLINE_ERROR_CODE} from '../src/services/api/client';
 import {useSessionStore} from '../src/store/sessionStore';
 import {loadQueueState, saveQueueState} from '../src/sync/queueState';
+import {createTestApiClient} from './apiClient';
 import {createTestDatabase} from './database';
+
+const FLUSH_DURATION_MS = 50;
 
 export const TEST_USER = {
   id: 'test-user',
@@ -15,20 +17,12 @@ export const TEST_USER = {
   premiumUntil: null,
 };
 
-const rejectAsOffline = () =>
-  Promise.reject(new ApiError(OFFLINE_ERROR_CODE, 'no server in this test'));
-
 const createTestServices = database => ({
   accountDatabases: {
     openDatabase: async () => database,
     deleteDatabase: jest.fn(),
   },
-  apiClient: Object.fromEntries(
-    ['get', 'post', 'put', 'patch', 'delete'].map(method => [
-      method,
-      jest.fn(rejectAsOffline),
-    ]),
-  ),
+  apiClient: createTestApiClient(),
   audio: {
     playWord: jest.fn(),
     playSentence: jest.fn(),
@@ -80,5 +74,16 @@ export const renderApp = async ({
   return {database, services};
 };
 
-export const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
+/** All `pressCount` presses arrive before the next render. */
+export const pressButton = async (name, {pressCount = 1} = {}) => {
+  const button = await screen.findByRole('button', {name});
+  await act(async () => {
+    for (let index = 0; index < pressCount; index += 1) {
+      fireEvent.press(button);
+    }
+  });
+};
+
+/** Renders the results of settled requests and queries, which react-query reports from a timer. */
+export const flushUpdates = () =>
+  act(() => new Promise(resolve => setTimeout(resolve, FLUSH_DURATION_MS)));
