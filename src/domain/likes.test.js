@@ -1,4 +1,4 @@
-import {applyLike} from './likes';
+import {applyLikeChange} from './likes';
 
 test.each([
   [false, true, 4],
@@ -7,9 +7,15 @@ test.each([
 ])(
   'changing isLiked from %s to %s turns 3 likes into %d',
   (wasLiked, isLiked, expectedLikes) => {
-    expect(applyLike({isLiked: wasLiked, likes: 3}, isLiked)).toEqual({
+    const item = {id: 'first', isLiked: wasLiked, likes: 3};
+    expect(applyLikeChange(item, {id: 'first', isLiked})).toMatchObject({
       isLiked,
       likes: expectedLikes,
     });
   },
 );
+
+test("another item's change is ignored", () => {
+  const item = {id: 'first', isLiked: false, likes: 3};
+  expect(applyLikeChange(item, {id: 'second', isLiked: true})).toBe(item);
+});

@@ -1,15 +1,18 @@
+import {useMutation} from '@tanstack/react-query';
 import {useRef} from 'react';
-import {getErrorMessage} from '../domain/errorMessages';
 import {useServices} from '../services/ServicesContext';
-import {showToast} from '../store/uiStore';
+import {showErrorToast} from '../store/uiStore';
+import {useExclusiveMutation} from './useExclusiveMutation';
 
 /** `shareView` shares a picture of the View that has `viewRef` and `collapsable={false}`. */
 export const useShareView = () => {
   const {sharing} = useServices();
   const viewRef = useRef(null);
-  const shareView = () =>
-    sharing
-      .shareView(viewRef)
-      .catch(error => showToast(getErrorMessage(error)));
-  return {viewRef, shareView};
+  const {mutate} = useExclusiveMutation(
+    useMutation({
+      mutationFn: () => sharing.shareView(viewRef),
+      onError: showErrorToast,
+    }),
+  );
+  return {viewRef, shareView: () => mutate()};
 };

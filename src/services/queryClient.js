@@ -7,3 +7,13 @@ export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {queries: DEFAULT_OPTIONS, mutations: DEFAULT_OPTIONS},
   });
+
+/**
+ * Extends an infinite `query`, unless it is busy or has failed. FlashList repeats `onEndReached`
+ * after each render with new `data`, which would retry a failed page without pause.
+ */
+export const loadNextPage = query => {
+  if (query.hasNextPage && !query.isFetching && !query.isError) {
+    query.fetchNextPage();
+  }
+};

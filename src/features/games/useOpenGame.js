@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {countFreeGamesLeft} from '../../db/gameResults';
-import {getErrorMessage} from '../../domain/errorMessages';
 import {useAccount} from '../../hooks/useAccount';
 import {useIsPremium} from '../../hooks/useIsPremium';
 import {ROUTES} from '../../navigation/routes';
-import {showToast} from '../../store/uiStore';
+import {showErrorToast} from '../../store/uiStore';
 
 /** Wraps `startGame`, so that a call opens the Paywall instead when no free game is left. */
 export const useOpenGame = startGame => {
@@ -19,6 +18,6 @@ export const useOpenGame = startGame => {
       isAllowed
         ? startGame(game)
         : navigation.navigate(ROUTES.paywall, {reason: 'games'}),
-    onError: error => showToast(getErrorMessage(error)),
+    onError: showErrorToast,
   }).mutate;
 };

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import QueryView from '../../components/QueryView';
 import {ROUTES} from '../../navigation/routes';
+import {loadNextPage} from '../../services/queryClient';
 import FeedEnd from './FeedEnd';
 import ReelActions from './ReelActions';
 import ReelBody from './ReelBody';
@@ -50,12 +51,6 @@ const ReelFeed = ({feedKey, filters, endAction}) => {
       animated: !isMotionReduced,
     });
 
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetching && !endsWithLockedReel) {
-      query.fetchNextPage();
-    }
-  };
-
   const renderReel = ({item: reel, index}) => (
     <View style={[styles.page, {height: pageHeight}]}>
       <ReelCard
@@ -99,7 +94,7 @@ const ReelFeed = ({feedKey, filters, endAction}) => {
       onViewableItemsChanged={({viewableItems}) =>
         setActiveIndex(viewableItems[0]?.index)
       }
-      onEndReached={loadNextPage}
+      onEndReached={() => !endsWithLockedReel && loadNextPage(query)}
       onEndReachedThreshold={3}
       ListFooterComponent={
         endsWithLockedReel ? null : (
@@ -117,6 +112,7 @@ const ReelFeed = ({feedKey, filters, endAction}) => {
 
   return (
     <View
+      testID="reel-feed"
       style={styles.container}
       onLayout={event => setPageHeight(event.nativeEvent.layout.height)}>
       {pageHeight > 0 && (

@@ -1,18 +1,11 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useMutationState,
-} from '@tanstack/react-query';
+import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
-import {getErrorMessage} from '../../domain/errorMessages';
-import {applyLike} from '../../domain/likes';
 import {listReachableReels} from '../../domain/reels';
+import {useOptimisticLikes} from '../../hooks/useOptimisticLikes';
 import {listReels, setReelLike, viewReel} from '../../services/api/reels';
 import {useServices} from '../../services/ServicesContext';
-import {showToast} from '../../store/uiStore';
 
 const LIMIT_ERROR_CODE = 'reel_limit_reached';
-const LIKE_MUTATION_KEY = 'reelLike';
 
 /** The caller remounts when `feedKey` changes, which discards the state held here. */
 export const useReelFeed = ({feedKey, filters, onLimitReached}) => {
@@ -51,23 +44,15 @@ export const useReelFeed = ({feedKey, filters, onLimitReached}) => {
     }
   };
 
-  const like = useMutation({
-    mutationKey: [LIKE_MUTATION_KEY],
-    scope: {id: LIKE_MUTATION_KEY},
-    mutationFn: variables => setReelLike(apiClient, variables),
-    onSuccess: (likeState, {reelId}) => updateReel(reelId, likeState),
-    onError: error => showToast(getErrorMessage(error)),
-  });
-  const pendingLikes = useMutationState({
-    filters: {mutationKey: [LIKE_MUTATION_KEY], status: 'pending'},
-    select: mutation => mutation.state.variables,
+  const {applyPendingLikes, toggleLike} = useOptimisticLikes({
+    scopeId: 'reelLike',
+    sendChange: ({id, isLiked}) =>
+      setReelLike(apiClient, {reelId: id, isLiked}),
+    onSuccess: (likeState, {id}) => updateReel(id, likeState),
   });
 
-  const applyChanges = fetchedReel => {
-    const reel = {...fetchedReel, ...changesById[fetchedReel.id]};
-    const pendingLike = pendingLikes.findLast(({reelId}) => reelId === reel.id);
-    return pendingLike ? applyLike(reel, pendingLike.isLiked) : reel;
-  };
+  const applyChanges = reel =>
+    applyPendingLikes({...reel, ...changesById[reel.id]});
   const pages = query.data?.pages ?? [];
   const remainingCount = latestRemainingCount ?? pages[0]?.remainingCount;
 
@@ -80,6 +65,6 @@ export const useReelFeed = ({feedKey, filters, onLimitReached}) => {
     ),
     recordView: reel => view.mutate(reel.id, {onError: handleViewError}),
     getViewError: reel => (view.variables === reel.id ? view.error : null),
-    toggleLike: reel => like.mutate({reelId: reel.id, isLiked: !reel.isLiked}),
+    toggleLike,
   };
 };

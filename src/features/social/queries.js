@@ -5,7 +5,6 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import {getErrorMessage} from '../../domain/errorMessages';
 import {
   getFriends,
   getLeague,
@@ -13,7 +12,7 @@ import {
   searchUsers,
 } from '../../services/api/social';
 import {useServices} from '../../services/ServicesContext';
-import {showToast} from '../../store/uiStore';
+import {showErrorToast} from '../../store/uiStore';
 
 // The second part of each key is the live update topic that refreshes the query.
 export const SOCIAL_QUERY_KEY = 'social';
@@ -65,6 +64,6 @@ export const useSocialMutation = (sendRequest, {onSuccess} = {}) => {
       onSuccess?.();
       return queryClient.invalidateQueries({queryKey: [SOCIAL_QUERY_KEY]});
     },
-    onError: error => showToast(getErrorMessage(error)),
+    onError: showErrorToast,
   });
 };

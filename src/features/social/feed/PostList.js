@@ -5,10 +5,11 @@ import AddToGroupSheet from '../../../components/AddToGroupSheet';
 import Skeleton from '../../../components/Skeleton';
 import StateMessage from '../../../components/StateMessage';
 import {saveAttachedWord} from '../../../db/postAttachments';
+import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useExclusiveMutation} from '../../../hooks/useExclusiveMutation';
 import {useLocalMutation} from '../../../hooks/useLocalMutation';
+import {loadNextPage} from '../../../services/queryClient';
 import {PAGE_MARGIN} from '../../../theme';
-import {useCurrentTime} from '../useCurrentTime';
 import {usePullToRefresh} from '../usePullToRefresh';
 import PostActions from './PostActions';
 import PostCard from './PostCard';
@@ -21,11 +22,6 @@ const PostList = ({feedQuery}) => {
   const {applyPendingLikes, toggleLike} = usePostLikes();
   const [selectedPost, setSelectedPost] = useState(null);
   const wordSave = useExclusiveMutation(useLocalMutation(saveAttachedWord));
-  const loadNextPage = () => {
-    if (feedQuery.hasNextPage && !feedQuery.isFetchingNextPage) {
-      feedQuery.fetchNextPage();
-    }
-  };
   return (
     <View style={styles.container}>
       <FlashList
@@ -46,7 +42,7 @@ const PostList = ({feedQuery}) => {
         ListFooterComponent={
           feedQuery.isFetchingNextPage ? <Skeleton heights={[160]} /> : null
         }
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(feedQuery)}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.content}

@@ -2,10 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import IconBadge from '../../../components/IconBadge';
 import Text from '../../../components/Text';
 import {splitDuration} from '../../../domain/dates';
+import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useIsCompact} from '../../../hooks/useIsCompact';
 import {GAP} from '../../../theme';
 import {getTier, TIERS} from '../tiers';
-import {useCurrentTime} from '../useCurrentTime';
 import userStrings from '../users/strings';
 import strings from './strings';
 
