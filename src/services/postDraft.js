@@ -1,12 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
-const EMPTY_DRAFT = {text: '', attachment: null};
+import {v4 as createUuid} from 'uuid';
 
 const getStorageKey = userId => `postDraft:${userId}`;
 
-/** Returns `{text, attachment}`. `attachment` is `{cardId}`, `{gameResultId}` or null. */
-export const loadPostDraft = async userId =>
-  JSON.parse(await AsyncStorage.getItem(getStorageKey(userId))) ?? EMPTY_DRAFT;
+/** Returns `{id, text, attachment}`. `attachment` is `{cardId}`, `{gameResultId}` or null. */
+export const loadPostDraft = async userId => ({
+  id: createUuid(),
+  text: '',
+  attachment: null,
+  ...JSON.parse(await AsyncStorage.getItem(getStorageKey(userId))),
+});
 
 export const savePostDraft = (userId, draft) =>
   AsyncStorage.setItem(getStorageKey(userId), JSON.stringify(draft));

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {hashKey, useMutation, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
-import {v4 as createUuid} from 'uuid';
+import {v5 as deriveUuid} from 'uuid';
 import {normalizePostText} from '../../../domain/posts';
 import {useAccount} from '../../../hooks/useAccount';
 import {useExclusiveMutation} from '../../../hooks/useExclusiveMutation';
@@ -13,6 +13,16 @@ import {useServices} from '../../../services/ServicesContext';
 import {showToast} from '../../../store/uiStore';
 import {FEED_QUERY_KEY} from '../queries';
 import strings from './strings';
+
+// An unchanged draft gives the same id, so that a lost response does not lead to a second post.
+const buildPost = ({id: draftId, text, attachment}) => {
+  const content = {
+    text: normalizePostText(text),
+    attachedWordId: attachment?.cardId,
+    attachedResultId: attachment?.gameResultId,
+  };
+  return {id: deriveUuid(JSON.stringify(content), draftId), ...content};
+};
 
 /** Saves each change of the form as the account's draft, until the post is published. */
 export const usePostForm = (userId, defaultValues) => {
@@ -33,17 +43,13 @@ export const usePostForm = (userId, defaultValues) => {
 
   const publication = useExclusiveMutation(
     useMutation({
-      mutationFn: async ({id, values: {text, attachment}}) => {
+      mutationFn: async draft => {
+        await savePostDraft(userId, draft);
         // The server copies the attachment from its own records.
-        if (attachment && !(await requestSync())) {
+        if (draft.attachment && !(await requestSync())) {
           throw new ApiError(OFFLINE_ERROR_CODE, 'attachment is not synced');
         }
-        await createPost(apiClient, {
-          id,
-          text: normalizePostText(text),
-          attachedWordId: attachment?.cardId,
-          attachedResultId: attachment?.gameResultId,
-        });
+        await createPost(apiClient, buildPost(draft));
       },
       onSuccess: () => {
         queryClient.invalidateQueries({queryKey: FEED_QUERY_KEY});
@@ -53,15 +59,9 @@ export const usePostForm = (userId, defaultValues) => {
     }),
   );
 
-  const submitPost = handleSubmit(values => {
-    // A retry keeps its id, so that a lost response does not lead to a second post.
-    const isRetry =
-      hashKey([values]) === hashKey([publication.variables?.values]);
-    publication.mutate(
-      {id: isRetry ? publication.variables.id : createUuid(), values},
-      {onSuccess: () => navigation.goBack()},
-    );
-  });
+  const submitPost = handleSubmit(draft =>
+    publication.mutate(draft, {onSuccess: () => navigation.goBack()}),
+  );
 
   return {control, publication, submitPost};
 };
