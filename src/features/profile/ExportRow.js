@@ -4,6 +4,7 @@ import ListRow from '../../components/ListRow';
 import sharedStrings from '../../components/strings';
 import {getErrorMessage} from '../../domain/errorMessages';
 import {useAccount} from '../../hooks/useAccount';
+import {useExclusiveMutation} from '../../hooks/useExclusiveMutation';
 import {useSearchHistory} from '../../hooks/useSearchHistory';
 import {exportAccount} from '../../services/api/account';
 import {ApiError, OFFLINE_ERROR_CODE} from '../../services/api/client';
@@ -15,19 +16,24 @@ const ExportRow = () => {
   const {apiClient, sharing} = useServices();
   const {requestSync} = useAccount();
   const {history: searchHistory} = useSearchHistory();
-  const {mutate: exportData, isPending} = useMutation({
-    mutationFn: async () => {
-      if (!(await requestSync())) {
-        throw new ApiError(OFFLINE_ERROR_CODE, 'sync before the export failed');
-      }
-      const accountExport = await exportAccount(apiClient);
-      await sharing.shareTextFile({
-        fileName: 'toti-account.json',
-        text: JSON.stringify({...accountExport, searchHistory}),
-        mimeType: 'application/json',
-      });
-    },
-  });
+  const {mutate: exportData, isPending} = useExclusiveMutation(
+    useMutation({
+      mutationFn: async () => {
+        if (!(await requestSync())) {
+          throw new ApiError(
+            OFFLINE_ERROR_CODE,
+            'sync before the export failed',
+          );
+        }
+        const accountExport = await exportAccount(apiClient);
+        await sharing.shareTextFile({
+          fileName: 'toti-account.json',
+          text: JSON.stringify({...accountExport, searchHistory}),
+          mimeType: 'application/json',
+        });
+      },
+    }),
+  );
   const startExport = () =>
     exportData(undefined, {
       onError: error =>

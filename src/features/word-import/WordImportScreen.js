@@ -32,18 +32,20 @@ const WordImportScreen = ({navigation, route}) => {
     getValues,
     formState: {isDirty},
   } = useForm({defaultValues: {text: ''}});
-  const parsing = useMutation({
-    // `readSource` returns `{text, name?}`, or null when the file picker is cancelled.
-    mutationFn: async readSource => {
-      const source = await readSource();
-      return (
-        source && {
-          ...(await previewImport(database, {text: source.text, groupId})),
-          name: source.name?.replace(/\.\w+$/, ''),
-        }
-      );
-    },
-  });
+  const parsing = useExclusiveMutation(
+    useMutation({
+      // `readSource` returns `{text, name?}`, or null when the file picker is cancelled.
+      mutationFn: async readSource => {
+        const source = await readSource();
+        return (
+          source && {
+            ...(await previewImport(database, {text: source.text, groupId})),
+            name: source.name?.replace(/\.\w+$/, ''),
+          }
+        );
+      },
+    }),
+  );
   const saving = useExclusiveMutation(useLocalMutation(importItems));
   const preview = parsing.data;
   const savedGroupId = saving.data;
