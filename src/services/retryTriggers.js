@@ -16,14 +16,17 @@ export const addReconnectListener = listener => {
   });
 };
 
+export const addForegroundListener = listener =>
+  AppState.addEventListener(
+    'change',
+    state => state === 'active' && listener(),
+  );
+
 /** Calls `listener` on each reconnect and return to the foreground, until `remove` is called. */
 export const addRetryListener = listener => {
   const subscriptions = [
     addReconnectListener(listener),
-    AppState.addEventListener(
-      'change',
-      state => state === 'active' && listener(),
-    ),
+    addForegroundListener(listener),
   ];
   return {
     remove: () => subscriptions.forEach(subscription => subscription.remove()),

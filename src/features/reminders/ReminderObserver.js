@@ -1,16 +1,25 @@
-import {useNavigation} from '@react-navigation/native';
+import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
 import {useNotificationPermission} from '../../hooks/useNotificationPermission';
 import {useSettings} from '../../hooks/useSettings';
 import {useStudyDay} from '../../hooks/useStudyDay';
 import {ROUTES} from '../../navigation/routes';
 import {savePushToken} from '../../services/api/account';
 import {OFFLINE_ERROR_CODE} from '../../services/api/client';
+import {addForegroundListener} from '../../services/retryTriggers';
 import {useServices} from '../../services/ServicesContext';
 
 const TOKEN_RETRY_DELAY_MS = 5 * 60 * 1000;
+
+// A reminder fires on a day without study, so a review that is still open is outdated.
+const createReviewAction = state => {
+  const routes = [
+    ...state.routes.filter(route => route.name !== ROUTES.review),
+    {name: ROUTES.review},
+  ];
+  return CommonActions.reset({routes, index: routes.length - 1});
+};
 
 /** Keeps the phone's reminders in step with the settings and today's study. Renders nothing. */
 const ReminderObserver = () => {
@@ -28,10 +37,7 @@ const ReminderObserver = () => {
 
   // Permission can change in the system's settings.
   useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      state => state === 'active' && refreshPermission(),
-    );
+    const subscription = addForegroundListener(refreshPermission);
     return () => subscription.remove();
   }, [refreshPermission]);
 
@@ -53,10 +59,7 @@ const ReminderObserver = () => {
   ]);
 
   useEffect(
-    () =>
-      push.onReceive(() =>
-        navigation.navigate(ROUTES.review, undefined, {merge: true, pop: true}),
-      ),
+    () => push.onReceive(() => navigation.dispatch(createReviewAction)),
     [push, navigation],
   );
 
