@@ -3,12 +3,12 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import {getLocalHour} from '../../domain/dates';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useSessionStore} from '../../store/sessionStore';
 import {RADIUS} from '../../theme';
 import strings from './strings';
 
-const getGreeting = () => {
-  const hour = getLocalHour(Date.now());
+const getGreeting = hour => {
   if (hour < 4 || hour >= 18) {
     return strings.eveningGreeting;
   }
@@ -26,11 +26,12 @@ const Counter = ({icon, color, value, label}) => (
 
 const HomeHeader = ({streak, todayXp}) => {
   const username = useSessionStore(state => state.user?.username);
+  const hour = getLocalHour(useCurrentTime());
   return (
     <View style={styles.header}>
       <View style={styles.greeting}>
         <Text color="muted" size={14} numberOfLines={1}>
-          {getGreeting()}
+          {getGreeting(hour)}
         </Text>
         <Text
           variant="title"
