@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {getQueueStatus} from '../sync/syncDatabase';
 import {useLocalQuery} from './useLocalQuery';
 
-/** Returns `{pendingChangeCount, hasCompletedPull}`, or undefined while it loads. */
-export const useQueueStatus = () =>
+export const useQueueStatusQuery = () =>
   useLocalQuery(['queueStatus'], database =>
     getQueueStatus({database, storage: AsyncStorage}),
-  ).data;
+  );
+
+/** Returns `{pendingChangeCount, hasCompletedPull}`, or undefined until a read succeeds. */
+export const useQueueStatus = () => useQueueStatusQuery().data;

@@ -9,26 +9,22 @@ import strings from './strings';
 const SignOutDialog = ({onDismiss}) => {
   const {requestSync} = useAccount();
   const signOut = useSignOut();
-  const queueStatus = useQueueStatus();
+  const pendingChangeCount = useQueueStatus()?.pendingChangeCount;
+  const hasPendingChanges = pendingChangeCount > 0;
   useEffect(() => {
     requestSync();
   }, [requestSync]);
-  if (!queueStatus) {
-    return null;
-  }
-  const {pendingChangeCount} = queueStatus;
-  const isSynced = pendingChangeCount === 0;
   return (
     <Dialog
       title={strings.signOutTitle}
-      message={isSynced && strings.signOutMessage}
+      message={pendingChangeCount === 0 && strings.signOutMessage}
       action={{
-        variant: isSynced ? 'primary' : 'danger',
+        variant: hasPendingChanges ? 'danger' : 'primary',
         label: strings.signOutAction,
         onPress: signOut,
       }}
       onDismiss={onDismiss}>
-      {!isSynced && (
+      {hasPendingChanges && (
         <Banner
           isError
           icon="cloud-off-outline"

@@ -1,18 +1,18 @@
 import {useState} from 'react';
-import {useQueueStatus} from '../../hooks/useQueueStatus';
+import {useQueueStatusQuery} from '../../hooks/useQueueStatus';
 import RestoreScreen from './RestoreScreen';
 
 /** On a new phone, shows the first pull's progress in place of `children`. */
 const RestoreGate = ({children}) => {
-  const queueStatus = useQueueStatus();
+  const {data: queueStatus, isFetched} = useQueueStatusQuery();
   const [isSkipped, setIsSkipped] = useState(false);
-  if (!queueStatus) {
+  if (!isFetched) {
     return null;
   }
-  return queueStatus.hasCompletedPull || isSkipped ? (
-    children
-  ) : (
+  return queueStatus?.hasCompletedPull === false && !isSkipped ? (
     <RestoreScreen onSkip={() => setIsSkipped(true)} />
+  ) : (
+    children
   );
 };
 
