@@ -58,3 +58,11 @@ test('a missing voice is explained', async () => {
   await pressButton('Дуудлага сонсох');
   expect(await screen.findByText(/хоолойг татаж аваарай/)).toBeOnTheScreen();
 });
+
+test("a free learner's card sends no request", async () => {
+  const {services} = await startReview();
+  services.apiClient.get.mockClear();
+  await gradeCurrentCard(/^Сайн/);
+  await screen.findByText('1 / 10');
+  expect(services.apiClient.get).not.toHaveBeenCalled();
+});

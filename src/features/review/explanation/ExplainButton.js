@@ -6,22 +6,25 @@ import {useIsPremium} from '../../../hooks/useIsPremium';
 import ExplanationSheet from './ExplanationSheet';
 import strings from './strings';
 
+// A separate component, so that only a premium learner's card requests the server's status.
+const PremiumButton = ({onPress}) =>
+  useIsAiAvailable() && (
+    <Button
+      variant="text"
+      icon="creation"
+      label={strings.explain}
+      onPress={onPress}
+      style={styles.button}
+    />
+  );
+
 /** Shown to a premium learner, when the server has a language model. */
 const ExplainButton = ({item}) => {
   const isPremium = useIsPremium();
-  const isAiAvailable = useIsAiAvailable();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      {isPremium && isAiAvailable && (
-        <Button
-          variant="text"
-          icon="creation"
-          label={strings.explain}
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.button}
-        />
-      )}
+      {isPremium && <PremiumButton onPress={() => setIsSheetOpen(true)} />}
       {isSheetOpen && (
         <ExplanationSheet item={item} onDismiss={() => setIsSheetOpen(false)} />
       )}
