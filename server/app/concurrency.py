@@ -1,4 +1,4 @@
-"""Keeps slow routes from reserving the whole connection pool while an outside party hangs."""
+"""Keeps a slow or busy route from reserving the whole connection pool."""
 
 from collections.abc import AsyncIterator
 from dataclasses import dataclass

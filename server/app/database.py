@@ -5,6 +5,7 @@ from sqlmodel import Session, SQLModel, create_engine, select
 
 POOL_SIZE = 20
 CONNECT_TIMEOUT_SECONDS = 5
+LOCK_TIMEOUT_MS = 5000
 ENGINE_OPTIONS: dict[str, Any] = {
     "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     "pool_pre_ping": True,
@@ -12,7 +13,7 @@ ENGINE_OPTIONS: dict[str, Any] = {
     "hide_parameters": True,
 }
 
-# Building a statement takes longer than running it, so frequent ones are built once, with
+# Building a statement can take longer than running it, so frequent ones are built once, with
 # parameters. This one is a user id. SQLAlchemy reserves the name user_id in INSERT and UPDATE.
 OWNER_ID = bindparam("owner_id", type_=Uuid())
 
@@ -23,6 +24,11 @@ def create_database_engine(database_url: str) -> Engine:
 
 def create_session(engine: Engine) -> Session:
     return Session(engine, expire_on_commit=False)
+
+
+def set_lock_timeout(session: Session) -> None:
+    """Make the open transaction fail when it waits longer than LOCK_TIMEOUT_MS for a lock."""
+    session.connection().exec_driver_sql(f"SET LOCAL lock_timeout = {LOCK_TIMEOUT_MS}")
 
 
 def acquire_advisory_lock(session: Session, key: str) -> None:

@@ -1,5 +1,7 @@
 """Production entry: `uvicorn app.production:app` and `celery -A app.production:worker`."""
 
+import gc
+
 from app.main import create_app
 from app.services import create_services
 from app.settings import Settings
@@ -9,3 +11,6 @@ settings = Settings()
 services = create_services(settings)
 app = create_app(settings, services)
 worker = create_worker(settings, services)
+
+# Without this, each full collection stops every request while it scans the imported modules.
+gc.freeze()

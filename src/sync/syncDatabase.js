@@ -62,11 +62,9 @@ const exchangeAllBatches = async (
     state = {...state, rejected: []};
     await saveQueueState(storage, state);
   }
-  let batch = await readPendingBatch(
-    database,
-    state.acknowledgedSequence,
-    batchSize,
-  );
+  const readNextBatch = () =>
+    readPendingBatch(database, state.acknowledgedSequence, batchSize);
+  let batch = await readNextBatch();
   let isComplete = false;
   while (!isComplete) {
     const {response, nextState, isPullComplete} = await exchangeBatch(
@@ -76,11 +74,7 @@ const exchangeAllBatches = async (
     );
     onResponse?.(response);
     state = nextState;
-    batch = await readPendingBatch(
-      database,
-      state.acknowledgedSequence,
-      batchSize,
-    );
+    batch = await readNextBatch();
     isComplete =
       isPullComplete && batch.lastSequence === state.acknowledgedSequence;
   }

@@ -5,6 +5,7 @@ from pydantic_core import to_json
 
 from app.auth.dependencies import CurrentUser
 from app.concurrency import ConcurrencyLimit
+from app.database import set_lock_timeout
 from app.dependencies import SessionDep
 from app.rate_limits.service import RateLimit, count_request
 from app.sync.schemas import SyncRequest, SyncResponse
@@ -27,6 +28,8 @@ router = APIRouter(tags=["sync"])
 def sync_changes(
     body: SyncRequest, user: CurrentUser, session: SessionDep, response: Response
 ) -> Response:
+    # Retries for one locked account must not fill SYNC_CONCURRENCY_LIMIT.
+    set_lock_timeout(session)
     count_request(session, SYNC_LIMIT, user.id)
     # Returning a Response skips the validation of each pulled record.
     content = to_json(exchange_changes(session, user, body), by_alias=True)

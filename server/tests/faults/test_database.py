@@ -15,6 +15,7 @@ from app.database import create_session
 from app.leagues.closing import close_finished_weeks
 from app.main import create_app
 from app.users.models import User
+from app.users.service import lock_users
 from tests.network import find_free_port, get_error
 from tests.records import build_review_log, sync_records
 from tests.social import MIDWEEK, WEEK_END, create_named_clients, sync_game_xp
@@ -50,6 +51,13 @@ def test_interrupted_sync_is_not_acknowledged_and_its_retry_counts_once(client):
     assert get_error(response) == (503, "database_unavailable")
     assert client.get("/account").json()["totalXp"] == 0
     assert sync_records(client, **changes)["user"]["totalXp"] == 2
+
+
+def test_sync_of_a_locked_account_times_out(client, session, monkeypatch):
+    monkeypatch.setattr("app.database.LOCK_TIMEOUT_MS", 50)
+    lock_users(session, [client.user_id])
+    response = client.post("/sync", json={"cursor": 0, "changes": {}})
+    assert get_error(response) == (503, "database_unavailable")
 
 
 def test_next_run_completes_an_interrupted_league_closing(

@@ -1,6 +1,6 @@
 /** @typedef {import('../../gen/api').components['schemas']} Schemas */
 
-// Years of study make an export of several megabytes.
+// Years of study make an export of tens of megabytes.
 const EXPORT_TIMEOUT_MS = 120000;
 
 /** A session that ends with this code clears the account from the phone. */
