@@ -1,5 +1,12 @@
 // Starts the API, the worker, the stand-in app and Expo. When one exits, the others stop.
-import concurrently from 'concurrently';
+import {
+  createConcurrently,
+  KillOthers,
+  LogError,
+  LogExit,
+  Logger,
+  LogOutput,
+} from 'concurrently';
 import {DEFAULT_BUNDLER_PORT, getPorts} from '../dev/ports';
 
 const ports = getPorts(process.env.DEV_PORT ?? DEFAULT_BUNDLER_PORT);
@@ -16,7 +23,8 @@ console.log(`
   API               http://localhost:${ports.api}
 `);
 
-const {result} = concurrently(
+const logger = new Logger({});
+const {commands, result} = createConcurrently(
   [
     createServerCommand(
       'api',
@@ -37,9 +45,27 @@ const {result} = concurrently(
       raw: true,
     },
   ],
-  {killOthersOn: ['success', 'failure'], prefixColors: 'auto'},
+  {
+    logger,
+    outputStream: process.stdout,
+    prefixColors: 'auto',
+    controllers: [
+      new LogError({logger}),
+      new LogOutput({logger}),
+      new LogExit({logger}),
+      new KillOthers({logger, conditions: ['success', 'failure']}),
+    ],
+  },
 );
 
+// Ctrl-C already reaches every process, and uvicorn aborts its shutdown on a second SIGINT.
+for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
+  process.on(signal, () => {
+    process.exitCode = 0;
+    commands.forEach(command => command.kill('SIGTERM'));
+  });
+}
+
 result.catch(() => {
-  process.exitCode = 1;
+  process.exitCode ??= 1;
 });
