@@ -114,6 +114,7 @@ test.each([
     createWord('en', 'go', '', 'явах', [{text: 'Go home.', mn: 'Харь.'}]),
   ],
   ['<b>书</b>\t<i>ном</i>', createWord('zh', '书', '', 'ном')],
+  ['<b>&#134071;</b>\tаз &#x1F340;', createWord('zh', '𠮷', '', 'аз 🍀')],
   ['tag,<b>шошго</b>', createWord('en', 'tag', '', '<b>шошго</b>')],
   ['朋友', createWord('zh', '朋友', '', '')],
 ])('%j is one word', (text, expectedWord) => {

@@ -33,9 +33,9 @@ const removeMarkup = html =>
   html
     .replace(/<\/?(?:br|div|li|p)\b[^<>]*>/gi, '\n')
     .replace(/<[^<>]*>/g, '')
-    .replace(/&(#?\w+);/g, (entity, name) =>
+    .replace(/&(#\d{1,6}|#x[\da-f]{1,5}|[a-z]{2,4});/gi, (entity, name) =>
       name.startsWith('#')
-        ? String.fromCharCode(Number(`0${name.slice(1)}`))
+        ? String.fromCodePoint(Number(`0${name.slice(1)}`))
         : (HTML_ENTITIES[name] ?? entity),
     );
 
@@ -46,7 +46,7 @@ const cleanCell = (cell, isHtml) =>
     // The apostrophe that keeps a spreadsheet from reading the cell as a formula.
     .replace(/^'(?='*[=+\-@])/, '');
 
-/** Parses the fewest lines that make a row, so that an unclosed quote spoils only its own line. */
+/** Parses the fewest lines that make a row, so that an unclosed quote invalidates only its own line. */
 const parseRow = (lines, startIndex, delimiter) => {
   for (let lineCount = 1; lineCount <= MAX_LINES_PER_ROW; lineCount += 1) {
     const text = lines
