@@ -1,6 +1,5 @@
+import {getMarchTime} from '../../test/records';
 import {listReminderTimes} from './reminders';
-
-const getMarchTime = (day, hour) => new Date(2026, 2, day, hour).getTime();
 
 const listTimes = (hour, hasStudiedToday) =>
   listReminderTimes({

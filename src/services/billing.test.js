@@ -44,7 +44,7 @@ test('rejects when the store lists no plan', async () => {
   });
 });
 
-test('buys for the given account and returns the purchase', async () => {
+test('a purchased result has its purchase', async () => {
   StoreBilling.purchaseProduct.mockResolvedValue({
     status: 'purchased',
     purchaseToken: PURCHASE.purchaseToken,
@@ -53,6 +53,11 @@ test('buys for the given account and returns the purchase', async () => {
     status: 'purchased',
     purchase: PURCHASE,
   });
+});
+
+test('passes the account id to the store', async () => {
+  StoreBilling.purchaseProduct.mockResolvedValue({status: 'pending'});
+  await billing.buy(PRODUCT_IDS.year, 'user-id');
   expect(StoreBilling.purchaseProduct).toHaveBeenCalledWith(
     PRODUCT_IDS.year,
     'user-id',

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {pressButton, renderApp} from '../../../test/renderApp';
 
@@ -29,8 +29,6 @@ test('a result that failed to save can be saved from the result screen', async (
   await pressButton('Тоглоомыг дуусгах');
   await screen.findByText('Үр дүнг хадгалж чадсангүй.');
   await database.execAsync('PRAGMA query_only = OFF');
-  await act(async () =>
-    fireEvent.press(screen.getByLabelText('Дахин хадгалах')),
-  );
+  await pressButton('Дахин хадгалах');
   expect(await screen.findByText('1 өдөр дараалан')).toBeOnTheScreen();
 });

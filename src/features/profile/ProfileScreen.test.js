@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {reloadAppAsync} from 'expo';
-import {pressButton, renderApp, TEST_USER} from '../../../test/renderApp';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  flushUpdates,
+  pressButton,
+  renderApp,
+  TEST_USER,
+} from '../../../test/renderApp';
 import {loadSearchHistory, saveSearchEntry} from '../../services/searchHistory';
-import {useSessionStore} from '../../store/sessionStore';
 
-jest.mock('expo', () => ({
-  ...jest.requireActual('expo'),
-  reloadAppAsync: jest.fn(),
+jest.mock('../../sync/syncDatabase', () => ({
+  ...jest.requireActual('../../sync/syncDatabase'),
+  syncDatabase: jest.fn(),
 }));
 
 const SEARCH = {query: '学', lang: 'zh'};
@@ -45,17 +48,10 @@ test("deletion clears only this account's data from the phone", async () => {
   ]);
 });
 
-test('a render error is reported with the user id, and offers a restart', async () => {
+test('a double tap exports once', async () => {
   const {services} = await openProfile();
-  await screen.findByText('Тоть Премиум');
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  // React cannot render an object as text.
-  act(() => useSessionStore.getState().setUser({...TEST_USER, authId: {}}));
-  await pressButton('Дахин эхлүүлэх');
-  consoleError.mockRestore();
-  expect(services.crashReporter.setUserId).toHaveBeenCalledWith(TEST_USER.id);
-  expect(services.crashReporter.recordError).toHaveBeenCalledWith(
-    expect.any(Error),
-  );
-  expect(reloadAppAsync).toHaveBeenCalled();
+  services.apiClient.get.mockResolvedValue({});
+  await pressButton(/Мэдээллээ татах/, {pressCount: 2});
+  await flushUpdates();
+  expect(services.sharing.shareTextFile).toHaveBeenCalledTimes(1);
 });

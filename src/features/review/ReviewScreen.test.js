@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {getStudyItem} from '../../../test/records';
 import {pressButton, renderApp} from '../../../test/renderApp';
 
@@ -25,9 +25,7 @@ test('the meaning is hidden until the card is flipped', async () => {
 test('a double tap grades one card', async () => {
   const {database} = await startReview();
   await pressButton('Хариуг харах');
-  const button = screen.getByRole('button', {name: /^Сайн/});
-  fireEvent.press(button);
-  fireEvent.press(button);
+  await pressButton(/^Сайн/, {pressCount: 2});
   await screen.findByText('1 / 10');
   expect(await database.getAllAsync('SELECT id FROM reviewLogs')).toHaveLength(
     1,

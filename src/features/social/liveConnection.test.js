@@ -1,8 +1,5 @@
-import {addNetworkStateListener} from 'expo-network';
 import {AppState} from 'react-native';
 import {startLiveConnection} from './liveConnection';
-
-jest.mock('expo-network', () => ({addNetworkStateListener: jest.fn()}));
 
 const LIVE_URL = 'wss://toti.example/live';
 
@@ -22,7 +19,6 @@ beforeEach(() => {
     sockets.push({url, send: jest.fn(), close: jest.fn()});
     return sockets.at(-1);
   });
-  addNetworkStateListener.mockReturnValue({remove: jest.fn()});
   AppState.currentState = 'active';
   onTopic = jest.fn();
   stopConnection = startLiveConnection({
@@ -37,11 +33,14 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test('sends the token as a message and reports each topic', () => {
+test('sends the token as a message, not in the URL', () => {
   sockets[0].onopen();
-  sockets[0].onmessage({data: '{"topics":["feed","league"]}'});
   expect(sockets[0].url).toBe(LIVE_URL);
   expect(sockets[0].send).toHaveBeenCalledWith('token');
+});
+
+test('reports each topic of a message', () => {
+  sockets[0].onmessage({data: '{"topics":["feed","league"]}'});
   expect(onTopic.mock.calls).toEqual([['feed'], ['league']]);
 });
 
