@@ -43,9 +43,13 @@ export const getTone = syllable => {
     : Number(symbol) || NEUTRAL_TONE;
 };
 
+/** Converts 'lǚ' to 'lv'. */
+export const toTonelessSyllable = syllable =>
+  removeTone(syllable).replace('ü', 'v');
+
 /** Converts 'lǚ' to 'lv3' and 'ma' to 'ma5'. */
 export const toNumberedSyllable = syllable =>
-  removeTone(syllable).replace('ü', 'v') + getTone(syllable);
+  toTonelessSyllable(syllable) + getTone(syllable);
 
 /** Converts 'lv3' to 'lǚ' and 'ma5' to 'ma'. */
 export const toMarkedSyllable = syllable => {

@@ -1,4 +1,4 @@
-import {getTone, toNumberedSyllable} from './pinyin';
+import {getTone, toTonelessSyllable} from './pinyin';
 
 export const SCORES = {correct: 100, wrongTone: 50, wrongSyllable: 0};
 
@@ -34,9 +34,7 @@ export const selectTipName = (expectedSyllable, {score, heardSyllable}) => {
   if (score !== SCORES.wrongSyllable) {
     return `tone${getTone(expectedSyllable)}`;
   }
-  const expected = splitSyllable(
-    toNumberedSyllable(expectedSyllable).slice(0, -1),
-  );
+  const expected = splitSyllable(toTonelessSyllable(expectedSyllable));
   const heard = splitSyllable(heardSyllable);
   if (expected.initial === heard.initial) {
     return findTipName(FINAL_TIPS, expected.final) ?? 'final';

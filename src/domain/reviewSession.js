@@ -1,4 +1,5 @@
 // The state of one review session. Each transition keeps the state before it, for undo.
+import {sumValues} from './lists';
 import {GRADES, MIN_PASSING_GRADE} from './scheduling';
 import {NEW_CARD_XP, REVIEW_XP} from './xp';
 
@@ -72,9 +73,8 @@ export const summarizeLogs = logs => {
     accuracyPercent: Math.round(
       (100 * (logs.length - missedCardIds.length)) / logs.length,
     ),
-    xp: logs.reduce(
-      (sum, log) => sum + (log.prevInterval === 0 ? NEW_CARD_XP : REVIEW_XP),
-      0,
+    xp: sumValues(
+      logs.map(log => (log.prevInterval === 0 ? NEW_CARD_XP : REVIEW_XP)),
     ),
     missedCardIds,
   };

@@ -1,5 +1,5 @@
 import {ERHUA_CLIP_NAMES} from './erhuaClips';
-import {getTone, NEUTRAL_TONE, toNumberedSyllable} from './pinyin';
+import {getTone, NEUTRAL_TONE, toTonelessSyllable} from './pinyin';
 import {ERHUA_SUFFIX, SYLLABIC_NASALS} from './pinyinSyllables';
 
 const HAN_RUN_PATTERN = /[〇\u3400-\u9fff]+/g;
@@ -26,7 +26,7 @@ const getTriggerTone = token =>
  */
 const splitPhrases = (headword, syllables) => {
   const tokens = syllables.map(syllable => ({
-    letters: toNumberedSyllable(syllable).slice(0, -1),
+    letters: toTonelessSyllable(syllable),
     tone: getTone(syllable),
   }));
   const runs = headword.match(HAN_RUN_PATTERN) ?? [];

@@ -2,7 +2,7 @@ import {
   getTone,
   NEUTRAL_TONE,
   splitSyllables,
-  toNumberedSyllable,
+  toTonelessSyllable,
 } from './pinyin';
 import {ERHUA_SUFFIX} from './pinyinSyllables';
 import {foldText} from './searchTerms';
@@ -25,8 +25,7 @@ export const isAcceptedVerdict = verdict =>
 const expandErhua = syllables =>
   syllables.map(syllable => (syllable === ERHUA_SUFFIX ? 'er' : syllable));
 
-const joinLetters = syllables =>
-  syllables.map(toNumberedSyllable).join('').replace(/\d/g, '');
+const joinLetters = syllables => syllables.map(toTonelessSyllable).join('');
 
 const checkPinyin = ({headword, reading}, text) => {
   const typedSyllables = expandErhua(splitSyllables(text) ?? []);

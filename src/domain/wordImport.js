@@ -1,3 +1,4 @@
+import {CodedError} from './CodedError';
 import {convertCells, convertTypedLine, parseHeader} from './wordListColumns';
 import {DELIMITERS, readDirectives, readRows} from './wordListRows';
 import {findInvalidField, normalizeHeadword, validateHeadword} from './words';
@@ -6,14 +7,10 @@ const MAX_ROW_COUNT = 10000;
 // The rows that are searched for the delimiter and the header.
 const SAMPLE_ROW_COUNT = 50;
 // What remains of letters in a file that was not saved as UTF-8.
-const LOST_LETTERS_PATTERN = /\ufffd|(^|[\t;,|"])\?{2,}/;
+const REPLACEMENT_CHARACTER_PATTERN = /\ufffd|(^|[\t;,|"])\?{2,}/;
 
-export class ImportError extends Error {
-  constructor(code, message) {
-    super(message);
-    this.name = 'ImportError';
-    this.code = code;
-  }
+export class ImportError extends CodedError {
+  name = 'ImportError';
 }
 
 const hasValidHeadword = ({headword, lang}) =>
@@ -50,7 +47,7 @@ const countTitleRows = words => {
 };
 
 const findSkipCause = (row, word, exemptHeadwords) => {
-  if (LOST_LETTERS_PATTERN.test(row.text)) {
+  if (REPLACEMENT_CHARACTER_PATTERN.test(row.text)) {
     return 'encoding';
   }
   if (!word) {

@@ -1,4 +1,5 @@
 import {create as createAxios} from 'axios';
+import {CodedError} from '../../domain/CodedError';
 
 const REQUEST_TIMEOUT_MS = 10000;
 const RENEWED_TOKEN_HEADER = 'x-session-token';
@@ -6,12 +7,8 @@ const RENEWED_TOKEN_HEADER = 'x-session-token';
 /** The `code` of an ApiError when the server is unreachable, slow or failing. */
 export const OFFLINE_ERROR_CODE = 'offline';
 
-export class ApiError extends Error {
-  constructor(code, message) {
-    super(message);
-    this.name = 'ApiError';
-    this.code = code;
-  }
+export class ApiError extends CodedError {
+  name = 'ApiError';
 }
 
 const convertError = ({response, message}) =>

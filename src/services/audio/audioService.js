@@ -1,14 +1,8 @@
 import syllableClips from '../../../assets/generated/syllableClips';
+import {CodedError} from '../../domain/CodedError';
 import {splitSyllables} from '../../domain/pinyin';
 import {formatSentence} from '../../domain/sentenceTiles';
 import {listClipNames} from '../../domain/toneSandhi';
-
-class MissingVoiceError extends Error {
-  constructor(lang) {
-    super(`no system voice or bundled clip can play this text in lang ${lang}`);
-    this.code = `voice_missing_${lang}`;
-  }
-}
 
 /** Returns the clips of a Chinese word, or null if its reading has a syllable with no clip. */
 const findWordClips = ({lang, headword, reading}) => {
@@ -42,7 +36,10 @@ export const createAudioService = ({systemVoice, clipPlayer}) => {
       return;
     }
     if (!sources) {
-      throw new MissingVoiceError(lang);
+      throw new CodedError(
+        `voice_missing_${lang}`,
+        `no system voice or bundled clip can play this text in lang ${lang}`,
+      );
     }
     await clipPlayer.playSources(sources, signal);
   };

@@ -1,3 +1,5 @@
+import {CodedError} from '../../domain/CodedError';
+
 const MAX_DURATION_MS = 3000;
 const METERING_INTERVAL_MS = 100;
 const SILENCE_DECIBELS = -55;
@@ -5,14 +7,6 @@ const SILENCE_DECIBELS = -55;
 /** The number of `onLevel` calls in a recording of the maximum duration. */
 export const MAX_LEVEL_COUNT = MAX_DURATION_MS / METERING_INTERVAL_MS;
 export const MICROPHONE_DENIED_CODE = 'microphone_denied';
-
-class RecorderError extends Error {
-  constructor(code, message) {
-    super(message);
-    this.name = 'RecorderError';
-    this.code = code;
-  }
-}
 
 /** Converts dBFS to a level from 0 to 1. */
 const convertDecibels = (decibels = SILENCE_DECIBELS) =>
@@ -46,7 +40,7 @@ export const createRecorderService = ({microphone, clipPlayer}) => {
       await recorder.stop();
       return recorder.uri;
     } catch (error) {
-      throw new RecorderError('recording_failed', error.message);
+      throw new CodedError('recording_failed', error.message);
     } finally {
       recorder.release();
       await clipPlayer.enablePlayback();
@@ -55,7 +49,7 @@ export const createRecorderService = ({microphone, clipPlayer}) => {
 
   const createClip = async options => {
     if (!(await microphone.requestPermission())) {
-      throw new RecorderError(
+      throw new CodedError(
         MICROPHONE_DENIED_CODE,
         'microphone permission is denied',
       );
