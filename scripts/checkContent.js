@@ -3,10 +3,10 @@ import {validateContent} from './content/validateContent';
 
 for (const lang of ['zh', 'en']) {
   const rows = readContentRows(lang);
-  const faults = validateContent(rows);
-  faults.forEach(fault => console.error(fault));
-  console.log(`content/${lang}: ${rows.length} rows, ${faults.length} faults`);
-  if (faults.length > 0) {
+  const errors = validateContent(rows);
+  errors.forEach(error => console.error(error));
+  console.log(`content/${lang}: ${rows.length} rows, ${errors.length} errors`);
+  if (errors.length > 0) {
     process.exitCode = 1;
   }
 }

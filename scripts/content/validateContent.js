@@ -61,7 +61,7 @@ function* validateTemplates(rows) {
   }
 }
 
-/** Lists the faults in all the rows of one language, each as "file:line: message". */
+/** Lists the errors in all the rows of one language, each as "file:line: message". */
 export const validateContent = rows => [
   ...rows.flatMap(row =>
     [...validateRow(row)].map(message => `${row.location}: ${message}`),

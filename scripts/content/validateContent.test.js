@@ -28,7 +28,7 @@ const validateRows = (...overridesList) => {
   );
 };
 
-test('a valid row saved with a byte order mark and CRLF has no fault', () => {
+test('a valid row saved with a byte order mark and CRLF has no error', () => {
   expect(validateRows({})).toEqual([]);
 });
 
@@ -58,7 +58,7 @@ test.each([
 });
 
 test('a template that serves too many rows is reported', () => {
-  const faults = validateRows(
+  const errors = validateRows(
     {},
     {
       id: 'zh00002',
@@ -67,7 +67,7 @@ test('a template that serves too many rows is reported', () => {
       example_alternatives: '',
     },
   );
-  expect(faults).toEqual([
+  expect(errors).toEqual([
     'hsk1.tsv:2: template "我今天吃_" serves 2 rows; the limit is 1',
   ]);
 });

@@ -27,12 +27,12 @@ const getTileSignature = text => listLowerCaseTiles(text).sort().join(' ');
 
 function* validateMongolian(row) {
   for (const column of ['meaning_mn', 'example_mn']) {
-    const [fault] =
+    const [invalidText] =
       MIXED_SCRIPT_WORD.exec(row[column]) ??
       NON_MONGOLIAN_CYRILLIC.exec(row[column]) ??
       [];
-    if (fault) {
-      yield `${column} has a look-alike letter in "${fault}"`;
+    if (invalidText) {
+      yield `${column} has a look-alike letter in "${invalidText}"`;
     }
     if (!/\p{sc=Cyrillic}/u.test(row[column])) {
       yield `${column} must be in Cyrillic`;

@@ -10,7 +10,7 @@ import strings from './strings';
 const BacklogHero = ({dueCount}) => {
   const navigation = useNavigation();
   const {newCardsPaused} = useSettings();
-  const update = useSettingsMutation();
+  const settingsUpdate = useSettingsMutation();
   return (
     <Hero
       title={strings.backlogTitle}
@@ -26,7 +26,7 @@ const BacklogHero = ({dueCount}) => {
             <Button
               variant="onBrandOutlined"
               label={strings.pauseNewCards}
-              onPress={() => update.mutate({newCardsPaused: true})}
+              onPress={() => settingsUpdate.mutate({newCardsPaused: true})}
             />
           )}
         </>

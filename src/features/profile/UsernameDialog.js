@@ -16,7 +16,7 @@ const UsernameDialog = ({initialUsername, onDismiss}) => {
     defaultValues: {username: initialUsername},
     mode: 'onChange',
   });
-  const update = useMutation({
+  const accountUpdate = useMutation({
     mutationFn: ({username}) =>
       updateAccount(apiClient, {username: normalizeUsername(username)}),
     onSuccess: user => {
@@ -24,13 +24,13 @@ const UsernameDialog = ({initialUsername, onDismiss}) => {
       onDismiss();
     },
   });
-  const submitForm = handleSubmit(values => update.mutate(values));
+  const submitForm = handleSubmit(values => accountUpdate.mutate(values));
   return (
     <Dialog
       title={strings.editUsername}
       action={{
         label: strings.save,
-        isLoading: update.isPending,
+        isLoading: accountUpdate.isPending,
         onPress: submitForm,
       }}
       onDismiss={onDismiss}>
@@ -40,7 +40,7 @@ const UsernameDialog = ({initialUsername, onDismiss}) => {
         background="background"
         onSubmitEditing={submitForm}
       />
-      <ErrorBanner error={update.error} onRetry={submitForm} />
+      <ErrorBanner error={accountUpdate.error} onRetry={submitForm} />
     </Dialog>
   );
 };

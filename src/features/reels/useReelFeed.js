@@ -30,7 +30,7 @@ export const useReelFeed = ({feedKey, filters, onLimitReached}) => {
     gcTime: 0,
   });
 
-  const view = useMutation({
+  const viewMutation = useMutation({
     mutationFn: reelId => viewReel(apiClient, reelId),
     onSuccess: ({content, remainingCount}, reelId) => {
       updateReel(reelId, {content});
@@ -63,8 +63,10 @@ export const useReelFeed = ({feedKey, filters, onLimitReached}) => {
       pages.flatMap(page => page.reels).map(applyChanges),
       remainingCount,
     ),
-    recordView: reel => view.mutate(reel.id, {onError: handleViewError}),
-    getViewError: reel => (view.variables === reel.id ? view.error : null),
+    recordView: reel =>
+      viewMutation.mutate(reel.id, {onError: handleViewError}),
+    getViewError: reel =>
+      viewMutation.variables === reel.id ? viewMutation.error : null,
     toggleLike,
   };
 };

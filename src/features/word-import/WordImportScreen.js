@@ -32,7 +32,7 @@ const WordImportScreen = ({navigation, route}) => {
     getValues,
     formState: {isDirty},
   } = useForm({defaultValues: {text: ''}});
-  const parsing = useExclusiveMutation(
+  const previewMutation = useExclusiveMutation(
     useMutation({
       // `readSource` returns `{text, name?}`, or null when the file picker is cancelled.
       mutationFn: async readSource => {
@@ -46,10 +46,10 @@ const WordImportScreen = ({navigation, route}) => {
       },
     }),
   );
-  const saving = useExclusiveMutation(useLocalMutation(importItems));
-  const preview = parsing.data;
-  const savedGroupId = saving.data;
-  useBackButton(Boolean(preview), parsing.reset);
+  const importMutation = useExclusiveMutation(useLocalMutation(importItems));
+  const preview = previewMutation.data;
+  const savedGroupId = importMutation.data;
+  useBackButton(Boolean(preview), previewMutation.reset);
   useEffect(() => {
     if (savedGroupId) {
       navigation.popTo(ROUTES.deckDetail, {deck: {groupId: savedGroupId}});
@@ -59,10 +59,10 @@ const WordImportScreen = ({navigation, route}) => {
   const startImport = target => {
     setIsNamingGroup(false);
     setProgress(0);
-    saving.mutate({...preview, ...target, onProgress: setProgress});
+    importMutation.mutate({...preview, ...target, onProgress: setProgress});
   };
 
-  if (saving.isPending || saving.isSuccess) {
+  if (importMutation.isPending || importMutation.isSuccess) {
     return (
       <Screen>
         <StateMessage pose="default" title={strings.importing}>
@@ -76,12 +76,12 @@ const WordImportScreen = ({navigation, route}) => {
     if (!preview) {
       return {
         label: strings.preview,
-        isLoading: parsing.isPending,
-        onPress: () => parsing.mutate(getValues),
+        isLoading: previewMutation.isPending,
+        onPress: () => previewMutation.mutate(getValues),
       };
     }
     if (preview.items.length === 0) {
-      return {label: strings.editList, onPress: parsing.reset};
+      return {label: strings.editList, onPress: previewMutation.reset};
     }
     return {
       label: strings.formatImport(preview.items.length),
@@ -96,7 +96,7 @@ const WordImportScreen = ({navigation, route}) => {
       header={
         <ScreenHeader
           title={preview ? strings.preview : wordStrings.importList}
-          onBack={preview ? parsing.reset : () => navigation.goBack()}
+          onBack={preview ? previewMutation.reset : () => navigation.goBack()}
         />
       }
       footer={<Button {...getPrimaryAction()} />}>
@@ -105,8 +105,8 @@ const WordImportScreen = ({navigation, route}) => {
       ) : (
         <ImportForm
           control={control}
-          error={parsing.error}
-          onPickFile={() => parsing.mutate(filePicker.pickTextFile)}
+          error={previewMutation.error}
+          onPickFile={() => previewMutation.mutate(filePicker.pickTextFile)}
         />
       )}
       {isNamingGroup && preview && (
