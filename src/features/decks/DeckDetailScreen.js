@@ -1,4 +1,3 @@
-import {hashKey} from '@tanstack/react-query';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
@@ -11,7 +10,7 @@ import StateMessage from '../../components/StateMessage';
 import sharedStrings from '../../components/strings';
 import wordStrings from '../../components/words/strings';
 import {ROUTES} from '../../navigation/routes';
-import {getDeckTitle, useDeckSummaries} from './deckSummaries';
+import {getDeckKey, getDeckTitle, useDeckSummaries} from './deckSummaries';
 import DeckWordList from './DeckWordList';
 import GroupActionsSheet from './GroupActionsSheet';
 import strings from './strings';
@@ -23,7 +22,7 @@ const DeckDetailScreen = ({navigation, route}) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const summariesQuery = useDeckSummaries();
   const summary = summariesQuery.data?.find(
-    candidate => hashKey([candidate.deck]) === hashKey([deck]),
+    candidate => getDeckKey(candidate.deck) === getDeckKey(deck),
   );
   const group = summary?.group;
   const hasWords = summary?.counts.total > 0;

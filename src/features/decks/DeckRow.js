@@ -8,7 +8,7 @@ import Touchable from '../../components/Touchable';
 import wordStrings from '../../components/words/strings';
 import {ROUTES} from '../../navigation/routes';
 import {GAP} from '../../theme';
-import {countStartedCards, getDeckTitle} from './deckSummaries';
+import {countStartedCards, getDeckKey, getDeckTitle} from './deckSummaries';
 import strings from './strings';
 
 const LEVEL_COLORS = {zh: 'cyan', en: 'green'};
@@ -54,6 +54,8 @@ const DeckRow = ({summary}) => {
         {counts.total > 0 && (
           <View style={styles.progress}>
             <ProgressBar
+              // A recycled row must not animate from its previous deck's progress.
+              key={getDeckKey(deck)}
               progress={startedCount / counts.total}
               height={8}
               style={styles.fill}

@@ -1,3 +1,4 @@
+import {hashKey} from '@tanstack/react-query';
 import {listDeckSummaries} from '../../db/decks';
 import {formatLevel} from '../../domain/levels';
 import {useLocalQuery} from '../../hooks/useLocalQuery';
@@ -6,6 +7,8 @@ import strings from './strings';
 /** Both screens share this query, so opening a deck does not count its cards again. */
 export const useDeckSummaries = () =>
   useLocalQuery(['deckSummaries'], listDeckSummaries);
+
+export const getDeckKey = deck => hashKey([deck]);
 
 export const getDeckTitle = ({deck, group}) => {
   if (group) {
