@@ -4,6 +4,7 @@ import {findEntriesByForms} from '../../db/dictionary';
 import {
   getAutofillFields,
   isHeadwordOf,
+  normalizeHeadword,
   normalizeReading,
   validateHeadword,
 } from '../../domain/words';
@@ -60,7 +61,12 @@ export const useAutofill = form => {
   };
   const lookup = useMutation({
     mutationFn: word => lookUpWord({database, apiClient}, word),
-    onSuccess: ({fields}) => fields && fillFields(fields),
+    onSuccess: ({fields}, {headword}) => {
+      const currentHeadword = normalizeHeadword(form.getValues('headword'));
+      if (fields && headword === currentHeadword) {
+        fillFields(fields);
+      }
+    },
   });
   const selectEntry = entry => {
     lookup.reset();
