@@ -8,7 +8,7 @@ const DuplicateWarning = ({wordId, lang, headword, isEnabled}) => {
   const {data: words = []} = useLocalQuery(
     ['wordsByHeadword', lang, headword],
     database => listWordsByHeadwords(database, {lang, headwords: [headword]}),
-    {enabled: isEnabled},
+    {enabled: isEnabled && headword !== ''},
   );
   return (
     words.some(word => word.id !== wordId) && (

@@ -1,20 +1,25 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import Text from '../../components/Text';
-import GroupChecklist from '../../components/words/GroupChecklist';
-import NewGroupDialog from '../../components/words/NewGroupDialog';
-import {listGroups} from '../../db/groups';
-import {useLocalQuery} from '../../hooks/useLocalQuery';
+import {Keyboard} from 'react-native';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import GroupPickerSheet from '../../components/words/GroupPickerSheet';
+import {useGroups} from '../../components/words/useGroups';
 import strings from './strings';
 
 const GroupsField = ({control, lang}) => {
-  const [isCreating, setIsCreating] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const {
     field: {value: groupIds, onChange},
   } = useController({control, name: 'groupIds'});
-  const {data: groups = []} = useLocalQuery(['groups', lang], database =>
-    listGroups(database, lang),
-  );
+  const {data: groups = []} = useGroups(lang);
+  const selectedNames = groups
+    .filter(group => groupIds.includes(group.id))
+    .map(group => group.name);
+  const openPicker = () => {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  };
   const toggleGroup = ({groupId, isSelected}) =>
     onChange(
       isSelected
@@ -23,20 +28,22 @@ const GroupsField = ({control, lang}) => {
     );
   return (
     <>
-      <Text role="heading" variant="heading">
-        {strings.groupsTitle}
-      </Text>
-      <GroupChecklist
-        groups={groups}
-        selectedIds={groupIds}
-        onToggle={toggleGroup}
-        onCreate={() => setIsCreating(true)}
-      />
-      {isCreating && (
-        <NewGroupDialog
+      <ListCard>
+        <ListRow
+          icon="folder"
+          color="yellow"
+          title={strings.groupsTitle}
+          description={selectedNames.join(', ') || strings.noGroupSelected}
+          onPress={openPicker}
+        />
+      </ListCard>
+      {isPickerOpen && (
+        <GroupPickerSheet
           lang={lang}
+          selectedIds={groupIds}
+          onToggle={toggleGroup}
           onCreated={groupId => toggleGroup({groupId, isSelected: true})}
-          onDismiss={() => setIsCreating(false)}
+          onDismiss={() => setIsPickerOpen(false)}
         />
       )}
     </>

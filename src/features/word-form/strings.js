@@ -12,6 +12,7 @@ export default {
   addExample: 'Жишээ нэмэх',
   exampleRequired: 'Жишээ өгүүлбэрээ бичээрэй.',
   groupsTitle: 'Бүлэг',
+  noGroupSelected: 'Сонгоогүй',
   formatExample: number => `Жишээ ${number}`,
   formatRemoveExample: number => `Жишээ ${number}: хасах`,
   formatSaved: headword => `«${headword}» хадгалагдлаа`,
