@@ -29,7 +29,9 @@ const ExamPaceScreen = ({navigation, route}) => {
       <ScreenHeader
         title={sharedStrings.toolTitles.examPace}
         onBack={isEditing ? stopEditing : navigation.goBack}>
-        {isEditing && <RemoveExamButton lang={lang} />}
+        {isEditing && (
+          <RemoveExamButton lang={lang} onRemoved={navigation.goBack} />
+        )}
       </ScreenHeader>
       {targets.length > 1 && (
         <LanguageToggle value={lang} onChange={setLang} style={styles.toggle} />

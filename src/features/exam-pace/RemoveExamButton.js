@@ -4,7 +4,7 @@ import IconButton from '../../components/IconButton';
 import {useSettingsMutation} from '../../hooks/useSettings';
 import strings from './strings';
 
-const RemoveExamButton = ({lang}) => {
+const RemoveExamButton = ({lang, onRemoved}) => {
   const [isConfirming, setIsConfirming] = useState(false);
   const update = useSettingsMutation();
   return (
@@ -22,7 +22,8 @@ const RemoveExamButton = ({lang}) => {
             label: strings.remove,
             variant: 'danger',
             isLoading: update.isPending,
-            onPress: () => update.mutate({[`${lang}Exam`]: null}),
+            onPress: () =>
+              update.mutate({[`${lang}Exam`]: null}, {onSuccess: onRemoved}),
           }}
           onDismiss={() => setIsConfirming(false)}
         />
