@@ -24,10 +24,19 @@ const getColorNames = (variant, isDisabled) =>
       }
     : VARIANTS[variant];
 
+const getLabelSize = (variant, isStacked) => {
+  if (isStacked) {
+    return 13;
+  }
+  return variant === 'text' ? 16 : 17;
+};
+
+/** `isStacked` puts the icon above a one-line label, so that three buttons fit in a row. */
 const Button = ({
   label,
   variant = 'primary',
   icon,
+  isStacked = false,
   isLoading = false,
   disabled = false,
   style,
@@ -44,6 +53,7 @@ const Button = ({
         styles.button,
         variant === 'text' && styles.textButton,
         border && styles.bordered,
+        isStacked && styles.stacked,
         {backgroundColor: colors[background], borderColor: colors[border]},
         style,
       ]}
@@ -52,9 +62,11 @@ const Button = ({
       {icon && !isLoading && <Icon name={icon} color={foreground} />}
       <Text
         variant="label"
-        size={variant === 'text' ? 16 : 17}
+        size={getLabelSize(variant, isStacked)}
         color={foreground}
         align="center"
+        numberOfLines={isStacked ? 1 : undefined}
+        adjustsFontSizeToFit={isStacked}
         style={styles.label}>
         {label}
       </Text>
@@ -75,6 +87,7 @@ const styles = StyleSheet.create({
   },
   textButton: {minHeight: MIN_TARGET_SIZE},
   bordered: {borderWidth: 2},
+  stacked: {flexDirection: 'column', gap: 0, paddingHorizontal: 0},
   label: {flexShrink: 1},
 });
 

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {createBrandCorners, GAP, RADIUS, useColors} from '../theme';
-import Card from './Card';
 import Icon from './Icon';
+import RadioCard from './RadioCard';
 import Text from './Text';
 
 /** One choice of a radio group. Its badge shows `icon` or `badgeLabel`. */
@@ -17,14 +17,7 @@ const OptionCard = ({
   const colors = useColors();
   const badgeColor = isSelected ? 'onAccent' : 'text';
   return (
-    <Card
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[
-        styles.card,
-        {borderColor: isSelected ? colors.primary : colors.surface},
-      ]}>
+    <RadioCard isSelected={isSelected} onPress={onPress} style={styles.card}>
       <View
         style={[
           styles.badge,
@@ -49,15 +42,13 @@ const OptionCard = ({
           {sample}
         </Text>
       )}
-    </Card>
+    </RadioCard>
   );
 };
 
 const styles = StyleSheet.create({
   card: {
-    ...createBrandCorners(RADIUS.card),
     alignItems: 'center',
-    borderWidth: 2,
     flexDirection: 'row',
     gap: GAP,
     minHeight: 66,

@@ -1,27 +1,19 @@
 import {StyleSheet, View} from 'react-native';
-import Card from '../../components/Card';
 import Icon from '../../components/Icon';
+import RadioCard from '../../components/RadioCard';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import {
   calculateYearlyDiscountPercent,
   getBillingPeriod,
 } from '../../domain/plans';
-import {createBrandCorners, GAP, RADIUS, useColors} from '../../theme';
+import {GAP} from '../../theme';
 import strings from './strings';
 
 const PlanCard = ({plan, yearlyDiscountPercent, isSelected, onPress}) => {
-  const colors = useColors();
   const period = getBillingPeriod(plan.productId);
   return (
-    <Card
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[
-        styles.card,
-        {borderColor: isSelected ? colors.primary : colors.outline},
-      ]}>
+    <RadioCard isSelected={isSelected} onPress={onPress} style={styles.card}>
       <View style={styles.line}>
         <Text variant="label" size={15} color="text">
           {strings.periods[period]}
@@ -45,7 +37,7 @@ const PlanCard = ({plan, yearlyDiscountPercent, isSelected, onPress}) => {
           />
         )}
       </View>
-    </Card>
+    </RadioCard>
   );
 };
 
@@ -66,8 +58,6 @@ const PlanPicker = ({plans, productId, onChange}) => (
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: GAP},
   card: {
-    ...createBrandCorners(RADIUS.card),
-    borderWidth: 2,
     flex: 1,
     paddingHorizontal: 10,
     paddingVertical: 8,

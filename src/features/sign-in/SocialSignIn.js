@@ -1,10 +1,12 @@
 import {StyleSheet, View} from 'react-native';
+import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import Text from '../../components/Text';
 import {GAP} from '../../theme';
-import ProviderButton from './ProviderButton';
 import strings from './strings';
 import {useSocialSignIn} from './useSocialSignIn';
+
+const PROVIDER_ICONS = ['apple', 'facebook', 'google'];
 
 const SocialSignIn = () => {
   const {providers, signIn} = useSocialSignIn();
@@ -18,12 +20,15 @@ const SocialSignIn = () => {
       </Text>
       <View style={styles.buttons}>
         {providers.map(provider => (
-          <ProviderButton
+          <Button
             key={provider.id}
-            provider={provider}
+            variant="outlined"
+            icon={PROVIDER_ICONS.includes(provider.id) ? provider.id : 'login'}
+            label={provider.name}
+            aria-label={strings.formatProvider(provider.name)}
             isStacked={providers.length > 2}
             isLoading={signIn.isPending && signIn.variables === provider.id}
-            disabled={signIn.isPending}
+            style={styles.button}
             onPress={() => signIn.mutate(provider.id)}
           />
         ))}
@@ -39,6 +44,7 @@ const SocialSignIn = () => {
 const styles = StyleSheet.create({
   separator: {marginVertical: -4},
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
+  button: {flexBasis: '28%', flexGrow: 1},
 });
 
 export default SocialSignIn;

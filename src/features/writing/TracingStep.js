@@ -18,9 +18,12 @@ import FilledStrokes from './FilledStrokes';
 import strings from './strings';
 import StrokeOrderAnimation from './StrokeOrderAnimation';
 import StrokeProgress from './StrokeProgress';
-import ToolButton from './ToolButton';
 import TracedStrokes from './TracedStrokes';
 import TracingStatus from './TracingStatus';
+
+const ToolButton = props => (
+  <Button isStacked variant="outlined" style={styles.toolButton} {...props} />
+);
 
 /** One character, stroke by stroke. Calls `onComplete(errorCount)` after the last stroke. */
 const TracingStep = ({
@@ -139,6 +142,7 @@ const TracingStep = ({
 
 const styles = StyleSheet.create({
   toolbar: {flexDirection: 'row', gap: 8},
+  toolButton: {flex: 1, paddingVertical: 8},
 });
 
 export default TracingStep;
