@@ -8,6 +8,7 @@ import {API_URL} from './addresses';
 import {fakeBilling} from './billing.fake';
 import {createBrowserServices} from './browser/browserServices';
 import {ignorePlaybackInterruptions} from './browser/playbackInterruptions';
+import './browser/textInputs.css';
 import {crashReporterFake} from './crashReporter.fake';
 import {createPushFake} from './push.fake';
 

@@ -1,10 +1,9 @@
 import {Children} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
-import {FONTS, TEXT_VARIANTS, useColors} from '../theme';
+import {FONTS, MAX_FONT_SCALE, TEXT_VARIANTS, useColors} from '../theme';
 
 const HAN_RUN = /([\u3000-\u303f\u3400-\u9fff\uff00-\uffef]+)/;
 const LINE_HEIGHT_RATIO = 1.35;
-const MAX_FONT_SCALE = 1.6;
 
 // Splitting on a capturing group puts the Han runs at the odd indexes.
 const applyHanFont = child =>

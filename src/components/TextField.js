@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
-import {CONTROL_HEIGHT, FONTS, RADIUS} from '../theme';
+import {CONTROL_HEIGHT, FONTS, MAX_FONT_SCALE, RADIUS} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -48,7 +48,7 @@ const TextField = ({
           cursorColor={colors.primary}
           selectionHandleColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);
@@ -94,9 +94,6 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.regular,
     fontSize: 17,
     minHeight: CONTROL_HEIGHT - 4,
-    minWidth: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     paddingRight: 16,
   },
   multilineInput: {

@@ -19,6 +19,8 @@ export const FONT_SOURCES = {
   ...MaterialCommunityIcons.font,
 };
 
+export const MAX_FONT_SCALE = 1.6;
+
 /** `color` is the name of a colour token. */
 export const TEXT_VARIANTS = {
   title: {fontFamily: FONTS.bold, size: 26, color: 'heading'},

@@ -1,6 +1,6 @@
 import {useTheme} from 'react-native-paper';
 
-export {FONTS, TEXT_VARIANTS} from './fonts';
+export {FONTS, MAX_FONT_SCALE, TEXT_VARIANTS} from './fonts';
 export {
   CONTROL_HEIGHT,
   createBrandCorners,
