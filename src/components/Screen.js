@@ -1,6 +1,7 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext} from 'react';
+import {useContext, useState} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {Divider} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GAP, PAGE_MARGIN, useColors} from '../theme';
 
@@ -19,6 +20,10 @@ const Screen = ({
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The bottom padding alone may overflow without hiding anything.
+  const isContentClipped = isScrollable && contentHeight - GAP > viewportHeight;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -34,6 +39,10 @@ const Screen = ({
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            onLayout={event =>
+              setViewportHeight(event.nativeEvent.layout.height)
+            }
+            onContentSizeChange={(_, height) => setContentHeight(height)}
             contentContainerStyle={[styles.content, contentStyle]}>
             {children}
           </ScrollView>
@@ -42,6 +51,7 @@ const Screen = ({
             {children}
           </View>
         )}
+        {footer && isContentClipped && <Divider bold />}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
