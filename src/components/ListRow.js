@@ -1,11 +1,13 @@
+import {useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CONTROL_HEIGHT, GAP} from '../theme';
 import Icon from './Icon';
 import IconBadge from './IconBadge';
+import {SheetContext} from './SheetContext';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** A row of a ListCard. `children` replaces the chevron that a pressable row has. */
+/** A row of a ListCard. `children` replaces the chevron that a pressable row has outside a Sheet. */
 const ListRow = ({
   icon,
   color = 'cyan',
@@ -14,6 +16,7 @@ const ListRow = ({
   children,
   ...props
 }) => {
+  const isInSheet = useContext(SheetContext);
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...props}>
@@ -23,7 +26,9 @@ const ListRow = ({
         {description && <Text variant="caption">{description}</Text>}
       </View>
       {children ??
-        (props.onPress && <Icon name="chevron-right" color="muted" />)}
+        (props.onPress && !isInSheet && (
+          <Icon name="chevron-right" color="muted" />
+        ))}
     </Container>
   );
 };

@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../hooks/useBackButton';
 import {GAP, PAGE_MARGIN, RADIUS, useColors} from '../theme';
 import IconButton from './IconButton';
+import {SheetContext} from './SheetContext';
 import strings from './strings';
 import Text from './Text';
 
@@ -84,7 +85,7 @@ const Sheet = ({title, onDismiss, children}) => {
                 onPress={onDismiss}
               />
             </View>
-            {children}
+            <SheetContext value>{children}</SheetContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
