@@ -7,6 +7,7 @@ import {createSessionApiClient} from '../src/services/session';
 import {API_URL} from './addresses';
 import {fakeBilling} from './billing.fake';
 import {createBrowserServices} from './browser/browserServices';
+import {addHanFallbackFont} from './browser/hanFallbackFont';
 import {ignorePlaybackInterruptions} from './browser/playbackInterruptions';
 import './browser/textInputs.css';
 import {crashReporterFake} from './crashReporter.fake';
@@ -25,6 +26,7 @@ const services = {
 };
 
 if (Platform.OS === 'web') {
+  addHanFallbackFont();
   ignorePlaybackInterruptions();
 }
 

@@ -4,3 +4,8 @@ textarea {
   min-width: 0;
   outline: none;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

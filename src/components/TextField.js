@@ -5,13 +5,21 @@ import {CONTROL_HEIGHT, FONTS, MAX_FONT_SCALE, RADIUS} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
+const WRAPPING_PROPS = {
+  multiline: true,
+  returnKeyType: 'done',
+  submitBehavior: 'blurAndSubmit',
+};
+
 /**
  * A pill input with its `label` above and its `error` or `hint` below. `children` is a control
- * inside its right end. Other props go to the TextInput.
+ * inside its right end. With `isWrapping`, it grows to show a long value that has no line breaks.
+ * Other props go to the TextInput.
  */
 const TextField = ({
   label,
   isLabelHidden = false,
+  isWrapping = false,
   icon,
   error,
   hint,
@@ -56,10 +64,12 @@ const TextField = ({
           }}
           style={[
             styles.input,
+            isWrapping && styles.wrappingInput,
             props.multiline && styles.multilineInput,
             {color: colors.heading},
             style,
           ]}
+          {...(isWrapping && WRAPPING_PROPS)}
           {...props}
         />
         {children}
@@ -96,6 +106,7 @@ const styles = StyleSheet.create({
     minHeight: CONTROL_HEIGHT - 4,
     paddingRight: 16,
   },
+  wrappingInput: {paddingVertical: 14},
   multilineInput: {
     minHeight: 132,
     paddingVertical: 12,

@@ -3,6 +3,7 @@ import {Snackbar} from 'react-native-paper';
 import {useKeyboardInset} from '../hooks/useKeyboardInset';
 import {hideToast, useUiStore} from '../store/uiStore';
 import {RADIUS} from '../theme';
+import Text from './Text';
 
 const DURATION_MS = 4000;
 // Clears the tab bar with a primary button above it, and a footer of two buttons.
@@ -22,7 +23,9 @@ const Toast = () => {
         onDismiss={hideToast}
         style={styles.snackbar}
         wrapperStyle={[styles.wrapper, {bottom}]}>
-        {toast.message}
+        <Text size={14} color="surface">
+          {toast.message}
+        </Text>
       </Snackbar>
     )
   );

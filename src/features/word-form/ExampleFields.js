@@ -31,6 +31,7 @@ const ExampleFields = ({control}) => {
                 validateExampleText(text, examples[index]?.mn),
             }}
             label={strings.formatExample(index + 1)}
+            isWrapping
             background="background">
             <IconButton
               icon="close"
@@ -46,6 +47,7 @@ const ExampleFields = ({control}) => {
               deps: `examples.${index}.text`,
             }}
             label={strings.formatTranslation(index + 1)}
+            isWrapping
             background="background"
           />
         </Card>

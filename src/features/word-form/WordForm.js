@@ -84,6 +84,7 @@ const WordForm = ({header, defaultValues}) => {
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('reading')}
+        style={lang === 'zh' && styles.han}
       />
       <DuplicateWarning
         wordId={defaultValues.id}
@@ -110,6 +111,7 @@ const WordForm = ({header, defaultValues}) => {
         name="meaningMn"
         rules={{validate: validateMeaning}}
         label={strings.meaning}
+        isWrapping
         autoCapitalize="none"
       />
       <ExampleFields control={control} />
@@ -120,6 +122,7 @@ const WordForm = ({header, defaultValues}) => {
 };
 
 const styles = StyleSheet.create({
+  han: {fontFamily: FONTS.han},
   reading: {fontFamily: FONTS.reading},
 });
 

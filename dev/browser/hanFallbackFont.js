@@ -1,0 +1,12 @@
+import {Asset} from 'expo-asset';
+import {FONT_SOURCES, FONTS} from '../../src/theme/fonts';
+
+const HAN_RANGE = 'U+3000-303F, U+3400-9FFF, U+FF00-FFEF';
+
+/** Stands in for a phone's system font, which draws the Han characters in a text input. */
+export const addHanFallbackFont = () => {
+  const source = `url("${Asset.fromModule(FONT_SOURCES[FONTS.han]).uri}")`;
+  for (const family of [FONTS.regular, FONTS.reading]) {
+    document.fonts.add(new FontFace(family, source, {unicodeRange: HAN_RANGE}));
+  }
+};
