@@ -67,6 +67,7 @@ export default {
   formatDecrease: label => `${label}: хасах`,
   formatDueTomorrow: count =>
     count > 0 ? `Маргааш ${count} үг давтана` : 'Маргааш дахин уулзъя',
+  formatExamTitle: level => `${level} шалгалт`,
   formatIncrease: label => `${label}: нэмэх`,
   formatPendingChanges: count =>
     `Илгээгээгүй ${count} өөрчлөлт утсанд хадгалагдсан`,

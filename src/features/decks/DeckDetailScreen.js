@@ -1,21 +1,20 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
+import HeaderActions from '../../components/HeaderActions';
 import IconButton from '../../components/IconButton';
+import NotFoundState from '../../components/NotFoundState';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import Skeleton from '../../components/Skeleton';
 import StateMessage from '../../components/StateMessage';
-import sharedStrings from '../../components/strings';
 import wordStrings from '../../components/words/strings';
 import {ROUTES} from '../../navigation/routes';
 import {getDeckKey, getDeckTitle, useDeckSummaries} from './deckSummaries';
-import DeckWordList from './DeckWordList';
+import DeckWordList, {SKELETON_HEIGHTS} from './DeckWordList';
 import GroupActionsSheet from './GroupActionsSheet';
 import strings from './strings';
-
-const SKELETON_HEIGHTS = [112, 72, 72, 72];
+import StudyActions from './StudyActions';
 
 const DeckDetailScreen = ({navigation, route}) => {
   const {deck} = route.params;
@@ -40,7 +39,7 @@ const DeckDetailScreen = ({navigation, route}) => {
 
   const header = (
     <ScreenHeader title={summary && getDeckTitle(summary)} onBack={goBack}>
-      <View style={styles.headerActions}>
+      <HeaderActions>
         {hasWords && !deck.level && (
           <IconButton
             icon="plus"
@@ -56,36 +55,8 @@ const DeckDetailScreen = ({navigation, route}) => {
             onPress={() => setIsSheetOpen(true)}
           />
         )}
-      </View>
+      </HeaderActions>
     </ScreenHeader>
-  );
-  const footer = hasWords && (
-    <View style={styles.footer}>
-      <Button
-        variant="outlined"
-        label={sharedStrings.toolTitles.practice}
-        style={styles.footerButton}
-        onPress={() => navigation.navigate(ROUTES.practice, {deck})}
-      />
-      {group && (
-        <Button
-          variant="outlined"
-          label={strings.playGames}
-          style={styles.footerButton}
-          onPress={() => navigation.navigate(ROUTES.games, {groupId: group.id})}
-        />
-      )}
-      <Button
-        label={strings.studyDeck}
-        style={styles.footerButton}
-        onPress={() =>
-          navigation.navigate(ROUTES.review, {
-            deck,
-            newCardCount: summary.counts.new,
-          })
-        }
-      />
-    </View>
   );
 
   const renderContent = () => {
@@ -121,15 +92,15 @@ const DeckDetailScreen = ({navigation, route}) => {
     return summariesQuery.isFetching ? (
       <Skeleton heights={SKELETON_HEIGHTS} />
     ) : (
-      <StateMessage
-        title={strings.deckMissing}
-        action={{label: sharedStrings.back, onPress: goBack}}
-      />
+      <NotFoundState title={strings.deckMissing} />
     );
   };
 
   return (
-    <Screen header={header} footer={footer} isScrollable={!hasWords}>
+    <Screen
+      header={header}
+      footer={hasWords && <StudyActions summary={summary} />}
+      isScrollable={!hasWords}>
       <QueryView query={summariesQuery} skeletonHeights={SKELETON_HEIGHTS}>
         {renderContent}
       </QueryView>
@@ -145,11 +116,5 @@ const DeckDetailScreen = ({navigation, route}) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  headerActions: {flexDirection: 'row', marginRight: -12},
-  footer: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 4},
-  footerButton: {flexGrow: 1, flexShrink: 1},
-});
 
 export default DeckDetailScreen;

@@ -17,6 +17,8 @@ import DeckCounts from './DeckCounts';
 import DeckWordRow from './DeckWordRow';
 import strings from './strings';
 
+export const SKELETON_HEIGHTS = [112, 72, 72, 72];
+
 const DeckWordList = ({summary: {deck, counts}}) => {
   const navigation = useNavigation();
   const settings = useSettings();
@@ -42,7 +44,7 @@ const DeckWordList = ({summary: {deck, counts}}) => {
 
   return (
     <>
-      <QueryView query={listQuery} skeletonHeights={[112, 72, 72, 72]}>
+      <QueryView query={listQuery} skeletonHeights={SKELETON_HEIGHTS}>
         {items => (
           <VirtualListCard
             rows={items}

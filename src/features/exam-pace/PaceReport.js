@@ -86,6 +86,7 @@ const PaceReport = ({header, lang, pace, onEdit}) => {
   const update = useSettingsMutation();
   const {status, exam, dayCount, remainingCount} = pace;
   const offer = getOffer(lang, pace, dailyGoal);
+  const editVariant = status === 'past' ? 'primary' : 'outlined';
   return (
     <Screen
       header={header}
@@ -99,13 +100,14 @@ const PaceReport = ({header, lang, pace, onEdit}) => {
             />
           )}
           <Button
-            variant={offer ? 'text' : 'outlined'}
+            variant={offer ? 'text' : editVariant}
             label={strings.editExam}
             onPress={onEdit}
           />
         </>
       }>
-      <Hero title={strings.formatExamTitle(formatLevel(lang, exam.level))}>
+      <Hero
+        title={sharedStrings.formatExamTitle(formatLevel(lang, exam.level))}>
         <Text variant="title" size={42} color="onAccent">
           {Math.abs(dayCount)}
         </Text>

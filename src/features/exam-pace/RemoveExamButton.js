@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import Dialog from '../../components/Dialog';
+import HeaderActions from '../../components/HeaderActions';
 import IconButton from '../../components/IconButton';
 import {useSettingsMutation} from '../../hooks/useSettings';
 import strings from './strings';
@@ -8,7 +9,7 @@ const RemoveExamButton = ({lang, onRemoved}) => {
   const [isConfirming, setIsConfirming] = useState(false);
   const update = useSettingsMutation();
   return (
-    <>
+    <HeaderActions>
       <IconButton
         icon="delete-outline"
         label={strings.removeExam}
@@ -28,7 +29,7 @@ const RemoveExamButton = ({lang, onRemoved}) => {
           onDismiss={() => setIsConfirming(false)}
         />
       )}
-    </>
+    </HeaderActions>
   );
 };
 

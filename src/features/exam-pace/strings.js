@@ -32,7 +32,6 @@ export default {
     `Тооцоолох · ${calendarStrings.formatDay(localDate)}`,
   formatDayCountCaption: (dayCount, localDate) =>
     `${dayCount < 0 ? 'өдрийн өмнө' : 'өдөр үлдлээ'}\n${calendarStrings.formatDay(localDate)}`,
-  formatExamTitle: level => `${level} шалгалт`,
   formatLevelRange: (firstLevel, lastLevel) =>
     `${firstLevel} – ${lastLevel} түвшний үзээгүй үгсийг тооцсон.`,
   formatSelectLevel: level => `${level} түвшнээс сурах`,

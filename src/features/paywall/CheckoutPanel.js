@@ -5,6 +5,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import Skeleton from '../../components/Skeleton';
+import sharedStrings from '../../components/strings';
 import {getErrorMessage} from '../../domain/errorMessages';
 import {useServices} from '../../services/ServicesContext';
 import {CONTROL_HEIGHT} from '../../theme';
@@ -36,7 +37,9 @@ const PlanForm = ({plans, checkout}) => {
         />
         <Button
           label={
-            error?.code === 'purchase_failed' ? strings.retry : strings.buy
+            error?.code === 'purchase_failed'
+              ? sharedStrings.retry
+              : strings.buy
           }
           isLoading={runningAction === 'buy'}
           disabled={runningAction === 'restore'}
@@ -60,7 +63,7 @@ const RetryPanel = ({banner, isRetrying, onRetry}) => (
     {banner}
     <Button
       icon="refresh"
-      label={strings.retry}
+      label={sharedStrings.retry}
       isLoading={isRetrying}
       onPress={onRetry}
     />

@@ -52,7 +52,6 @@ export default {
   plan: 'Хугацаа',
   recurrences: {month: 'сар бүр', year: 'жил бүр'},
   restore: 'Худалдан авалт сэргээх',
-  retry: 'Дахин оролдох',
   status: 'Төлөв',
   statuses: {
     active: 'Автоматаар сунгана',

@@ -16,7 +16,7 @@ const ExamRow = ({lang}) => {
       color="yellow"
       title={
         pace
-          ? strings.formatExamTitle(formatLevel(lang, pace.exam.level))
+          ? sharedStrings.formatExamTitle(formatLevel(lang, pace.exam.level))
           : sharedStrings.toolTitles.examPace
       }
       description={

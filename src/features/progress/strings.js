@@ -17,7 +17,6 @@ export default {
   hardestTitle: 'Хамгийн хэцүү үгс',
   noHardestWords: 'Давталтын үеэр мартсан үгс тань энд цугларна.',
   practiceHardest: 'Хэцүү үгсээ бататгах',
-  formatExamTitle: level => `${level} шалгалт`,
   formatForecastSummary: (todayCount, totalCount) =>
     `Өнөөдөр ${todayCount}, нийт ${totalCount} үг`,
   formatLapses: count => `${count} удаа мартсан`,

@@ -2,13 +2,13 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AddToGroupSheet from '../../components/AddToGroupSheet';
 import Button from '../../components/Button';
+import HeaderActions from '../../components/HeaderActions';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
+import NotFoundState from '../../components/NotFoundState';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import StateMessage from '../../components/StateMessage';
-import sharedStrings from '../../components/strings';
 import EntryReportDialog from '../../components/words/EntryReportDialog';
 import wordStrings from '../../components/words/strings';
 import WordActionsSheet from '../../components/words/WordActionsSheet';
@@ -40,7 +40,7 @@ const WordDetailScreen = ({navigation, route}) => {
   const header = (
     <ScreenHeader title={strings.titles[item?.lang]} onBack={goBack}>
       {item && (
-        <View style={styles.headerActions}>
+        <HeaderActions>
           <IconButton
             icon="share-variant"
             label={strings.share}
@@ -51,7 +51,7 @@ const WordDetailScreen = ({navigation, route}) => {
             label={strings.wordActions}
             onPress={() => setOverlay('actions')}
           />
-        </View>
+        </HeaderActions>
       )}
     </ScreenHeader>
   );
@@ -60,7 +60,7 @@ const WordDetailScreen = ({navigation, route}) => {
       {item.lang === 'zh' && (
         <Button
           variant="outlined"
-          label={strings.practiseWriting}
+          label={strings.practiceWriting}
           style={styles.footerButton}
           onPress={() => navigation.push(ROUTES.writing, {cardId})}
         />
@@ -99,10 +99,7 @@ const WordDetailScreen = ({navigation, route}) => {
               ))}
             </>
           ) : (
-            <StateMessage
-              title={wordStrings.wordDeleted}
-              action={{label: sharedStrings.back, onPress: goBack}}
-            />
+            <NotFoundState title={wordStrings.wordDeleted} />
           )
         }
       </QueryView>
@@ -152,7 +149,6 @@ const WordDetailScreen = ({navigation, route}) => {
 };
 
 const styles = StyleSheet.create({
-  headerActions: {flexDirection: 'row', marginRight: -12},
   footer: {flexDirection: 'row', gap: 8},
   footerButton: {flex: 1, paddingHorizontal: 4},
 });

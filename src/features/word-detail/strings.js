@@ -11,7 +11,7 @@ export default {
   titles: {zh: 'Хятад үг', en: 'Англи үг'},
   share: 'Хуваалцах',
   wordActions: 'Үгийн үйлдлүүд',
-  practiseWriting: 'Бичиж сурах',
+  practiceWriting: 'Бичиж сурах',
   createPost: 'Найзууддаа нийтлэх',
   ownMeaning: 'Миний бичсэн утга',
   editOwnMeaning: 'Утгыг нь өөрөө бичих',

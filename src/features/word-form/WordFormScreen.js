@@ -1,7 +1,7 @@
+import NotFoundState from '../../components/NotFoundState';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import StateMessage from '../../components/StateMessage';
 import wordStrings from '../../components/words/strings';
 import {getWord} from '../../db/words';
 import {useLocalQuery} from '../../hooks/useLocalQuery';
@@ -22,7 +22,7 @@ const ExistingWordForm = ({wordId, header}) => {
   return (
     <Screen header={header}>
       <QueryView query={wordQuery} skeletonHeights={[48, 80, 56, 80, 80]}>
-        {() => <StateMessage title={wordStrings.wordDeleted} />}
+        {() => <NotFoundState title={wordStrings.wordDeleted} />}
       </QueryView>
     </Screen>
   );

@@ -4,6 +4,7 @@ import ProgressHeader from '../../components/ProgressHeader';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import StateMessage from '../../components/StateMessage';
+import sharedStrings from '../../components/strings';
 import {useBackButton} from '../../hooks/useBackButton';
 import {useSyncAfterSession} from '../../hooks/useSyncAfterSession';
 import PronunciationStep from './PronunciationStep';
@@ -55,7 +56,7 @@ const WritingScreen = ({navigation, route}) => {
                   ? strings.formatSkippedChars(skippedChars)
                   : strings.emptyMessage
               }
-              action={{label: strings.back, onPress: navigation.goBack}}
+              action={{label: sharedStrings.back, onPress: navigation.goBack}}
             />
           )}
         </QueryView>

@@ -19,7 +19,6 @@ export default {
   saveAgain: 'Дахин хадгалах',
   emptyTitle: 'Бичих ханз алга',
   emptyMessage: 'Өөр үг сонгоод дахин оролдоорой.',
-  back: 'Буцах',
 
   speakPrompt: 'Одоо энэ ханзыг дуудаарай',
   record: 'Дуудлага шалгах',
