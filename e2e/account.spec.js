@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {getSettings} from '../src/db/settings';
 import {
+  denyNotifications,
   expect,
   getButton,
   getLabel,
@@ -9,6 +10,8 @@ import {
   openApp,
   openTab,
   pressButton,
+  reconnectNetwork,
+  selectRadio,
   test,
 } from './support/app';
 import {createLearner, createUniqueName} from './support/devices';
@@ -27,7 +30,7 @@ const signInWithProvider = async (page, name, email) => {
 
 const selectOption = async (page, rowName, optionName) => {
   await pressButton(page, rowName);
-  await page.getByRole('radio', {name: optionName}).click();
+  await selectRadio(page, optionName);
 };
 
 const expectReminderUpdate = (page, expectedCall) =>
@@ -40,11 +43,6 @@ const expectReminderUpdate = (page, expectedCall) =>
       ),
     )
     .toMatchObject(expectedCall);
-
-const reconnectNetwork = async page => {
-  await page.context().setOffline(true);
-  await page.context().setOffline(false);
-};
 
 const listStorageKeys = page => page.evaluate(() => Object.keys(localStorage));
 
@@ -122,9 +120,7 @@ test("study on another device cancels today's reminder", async ({page}) => {
 test('the banner restores permission, and a tapped reminder opens the review', async ({
   page,
 }) => {
-  await page.addInitScript(() =>
-    localStorage.setItem('pushFake:isDenied', 'true'),
-  );
+  await denyNotifications(page);
   await openApp(page, await createLearner());
   const tokenResponse = page.waitForResponse('**/account/push-token');
   await pressButton(page, 'Нээх');

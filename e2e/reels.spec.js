@@ -1,5 +1,12 @@
 import {API_URL} from './support/addresses';
-import {expect, getLabel, getText, pressButton, test} from './support/app';
+import {
+  expect,
+  getLabel,
+  getText,
+  interceptRequest,
+  pressButton,
+  test,
+} from './support/app';
 import {
   fillVideoReel,
   getActiveReel,
@@ -58,9 +65,7 @@ test('reels load on retry after a network failure', async ({page}) => {
 test('a like shows at once and rolls back when its request fails', async ({
   page,
 }) => {
-  const pendingRoute = new Promise(resolve =>
-    page.route(`${API_URL}/reels/*/like`, resolve),
-  );
+  const pendingRoute = interceptRequest(page, `${API_URL}/reels/*/like`);
   await openReels(page, ENGLISH_LEARNER);
   await getLikeButton(page).click();
   await expect(getLikeButton(page)).toBeChecked();

@@ -8,19 +8,20 @@ import {
   getLabel,
   getText,
   gradeCards,
+  interceptRequest,
   openTab,
   pressButton,
   quitReview,
   test,
 } from './support/app';
 import {createLearner, fetchServerData} from './support/devices';
-import {addFriends, openSocialScreen} from './support/social';
+import {addFriends, createLearners, openSocialScreen} from './support/social';
 
 test("two browsers see each other's request and XP live", async ({
   page,
   secondPage,
 }) => {
-  const [sender, recipient] = [await createLearner(), await createLearner()];
+  const [sender, recipient] = await createLearners(2);
   const senderName = sender.user.username;
   const recipientName = recipient.user.username;
   await Promise.all([
@@ -73,7 +74,7 @@ test('a draft survives a blocked word, an outage and leaving the form', async ({
 test("a failed like rolls back, and a friend's word is saved to a group", async ({
   page,
 }) => {
-  const [author, reader] = [await createLearner(), await createLearner()];
+  const [author, reader] = await createLearners(2);
   await addFriends(author, [reader]);
   const word = {lang: 'zh', headword: '奶茶', meaningMn: 'сүүтэй цай'};
   const attachedWordId = await saveWord(author.database, word);
@@ -82,12 +83,10 @@ test("a failed like rolls back, and a friend's word is saved to a group", async 
   await createPost(author.apiClient, {text: '', attachedWordId});
   await openSocialScreen(page, reader, 'Нийтлэл');
 
-  const heldRoutes = [];
-  await page.route('**/like', route => heldRoutes.push(route));
+  const pendingRoute = interceptRequest(page, '**/like');
   await pressButton(page, 'Таалагдлаа, 0');
   await expect(getButton(page, 'Таалагдсаныг цуцлах, 1')).toBeVisible();
-  await expect.poll(() => heldRoutes.length).toBe(1);
-  await heldRoutes[0].abort();
+  await (await pendingRoute).abort();
   await expect(getButton(page, 'Таалагдлаа, 0')).toBeVisible();
 
   await pressButton(page, '奶茶: бүлэгт нэмэх');

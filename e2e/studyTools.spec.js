@@ -11,6 +11,7 @@ import {
   openApp,
   openTab,
   pressButton,
+  selectRadio,
   test,
 } from './support/app';
 import {
@@ -20,7 +21,7 @@ import {
   fetchServerData,
 } from './support/devices';
 import {openLink, signInAsEditor} from './support/reels';
-import {answerLevelCheck, seedGrades, selectRadio} from './support/studyTools';
+import {answerLevelCheck, seedGrades} from './support/studyTools';
 
 const pullSettings = async device => {
   await device.syncDatabase();

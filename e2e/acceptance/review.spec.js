@@ -9,6 +9,7 @@ import {
   openApp,
   pressButton,
   quitReview,
+  selectRadio,
   signIn,
   test,
 } from '../support/app';
@@ -40,7 +41,7 @@ test('first login with HSK 2 and a goal of 10 shows 10 new cards and no streak',
   await page.goto('/');
   await signIn(page, `${createUniqueName()}@example.com`);
   for (const option of [/Хятад хэл/, /HSK 2/, /Тогтмол/, /Орой/]) {
-    await page.getByRole('radio', {name: option}).click();
+    await selectRadio(page, option);
     await pressButton(page, 'Үргэлжлүүлэх');
   }
   await pressButton(page, 'Суралцаж эхлэх');

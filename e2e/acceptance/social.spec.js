@@ -5,15 +5,15 @@ import {
   reportPost,
 } from '../../src/services/api/social';
 import {expect, getText, pressButton, test} from '../support/app';
-import {createLearner} from '../support/devices';
 import {
   addFriends,
   closeLeagueWeek,
   createLeagueGroup,
+  createLearners,
   openSocialScreen,
 } from '../support/social';
 
-test('10. at the close of the week, the top 7 of 30 move up and the bottom 5 move down', async ({
+test('at the close of the week, the top 7 of 30 move up and the bottom 5 move down', async ({
   page,
 }) => {
   const members = await createLeagueGroup(3);
@@ -40,12 +40,10 @@ test('10. at the close of the week, the top 7 of 30 move up and the bottom 5 mov
     .toMatchObject({standings: [], unseenResult: null});
 });
 
-test("11. a post disappears from friends' feeds at its third report", async ({
+test("a post disappears from friends' feeds at its third report", async ({
   page,
 }) => {
-  const [author, ...friends] = await Promise.all(
-    Array.from({length: 5}, () => createLearner()),
-  );
+  const [author, ...friends] = await createLearners(5);
   await addFriends(author, friends);
   const {id: postId} = await createPost(author.apiClient, {text: 'Хямд зарна'});
   for (const friend of friends.slice(0, 2)) {

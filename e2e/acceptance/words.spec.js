@@ -7,6 +7,7 @@ import {
   openApp,
   openTab,
   pressButton,
+  selectRadio,
   test,
 } from '../support/app';
 import {createLearner} from '../support/devices';
@@ -79,7 +80,7 @@ test('searching 学 with the HSK 1 filter lists only HSK 1 entries and is saved 
   const results = page.getByRole('button', {name: /学/});
   const otherLevelResults = results.filter({hasNotText: 'HSK 1'});
   await expect(otherLevelResults.first()).toBeAttached();
-  await page.getByRole('radio', {name: 'HSK 1'}).click();
+  await selectRadio(page, 'HSK 1');
 
   await expect(otherLevelResults).toHaveCount(0);
   await expect(results.filter({hasText: '同学'})).toBeVisible();

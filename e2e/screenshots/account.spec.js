@@ -1,5 +1,5 @@
-import {API_URL} from '../support/addresses';
 import {
+  denyNotifications,
   expect,
   getButton,
   getLabel,
@@ -9,7 +9,11 @@ import {
   test,
 } from '../support/app';
 import {createLearner} from '../support/devices';
-import {captureScreen} from '../support/screenshots';
+import {
+  captureScreen,
+  captureScrolledToText,
+  captureWithText,
+} from '../support/screenshots';
 
 const SHEET_ROWS = {
   targets: /Сурах хэл/,
@@ -23,7 +27,10 @@ const SHEET_ROWS = {
 test('social sign-in and terms', async ({page, context}) => {
   await page.goto('/');
   await expect(getButton(page, /^Google/)).toBeVisible();
-  await captureScreen(page, 'account/welcome');
+  await getLabel(page, 'И-мэйл хаяг').fill('nomin@');
+  await pressButton(page, 'Код авах');
+  await captureScreen(page, 'account/welcome-invalid-email');
+  await getLabel(page, 'И-мэйл хаяг').fill('nomin@example.com');
   await context.setOffline(true);
   await pressButton(page, /^Google/);
   await captureScreen(page, 'account/welcome-offline');
@@ -43,9 +50,7 @@ test('Profile', async ({page, context}) => {
     await learner.gradeCard(`zh0000${daysAgo}`, {daysAgo});
   }
   await learner.syncDatabase();
-  await page.addInitScript(() =>
-    localStorage.setItem('pushFake:isDenied', 'true'),
-  );
+  await denyNotifications(page);
   await openApp(page, learner);
   await expect(getButton(page, 'Нээх')).toBeVisible();
   await captureScreen(page, 'account/home-banner');
@@ -78,17 +83,18 @@ test('Profile', async ({page, context}) => {
   await captureScreen(page, 'account/export-offline');
 });
 
-test('crash', async ({page}) => {
-  // React cannot render an object as text.
-  await page.route(`${API_URL}/sync`, async route => {
-    const response = await route.fetch();
-    const json = await response.json();
-    await route.fulfill({
-      response,
-      json: {...json, user: {...json.user, username: {}}},
-    });
-  });
+test('a free Profile and account deletion', async ({page}) => {
   await openApp(page, await createLearner());
-  await expect(getButton(page, 'Дахин эхлүүлэх')).toBeVisible();
-  await captureScreen(page, 'account/crash');
+  await openTab(page, 'Би');
+  await captureScreen(page, 'account/profile-free');
+  await pressButton(page, 'Хайлтын түүх арилгах');
+  await captureScreen(page, 'account/clear-history');
+  await pressButton(page, 'Болих');
+  await pressButton(page, 'Гарах');
+  await captureScreen(page, 'account/sign-out');
+  await pressButton(page, 'Болих');
+  await captureScrolledToText(page, 'account/profile-end', 'Бүртгэл устгах');
+  await pressButton(page, 'Бүртгэл устгах');
+  await pressButton(page, 'Бүрмөсөн устгах');
+  await captureWithText(page, 'account/deleted', /бүртгэл устгагдсан/);
 });

@@ -9,7 +9,7 @@ import {
   test,
 } from '../support/app';
 import {createLearner} from '../support/devices';
-import {captureScreen} from '../support/screenshots';
+import {captureScreen, captureWithText} from '../support/screenshots';
 
 test('explanation', async ({page}) => {
   const learner = await createLearner({isPremium: true});
@@ -25,8 +25,7 @@ test('explanation', async ({page}) => {
 
   const captureSheet = async (name, expectedText) => {
     await pressButton(page, 'Тайлбар авах');
-    await expect(getText(page, expectedText)).toBeVisible();
-    await captureScreen(page, `explanation/${name}`);
+    await captureWithText(page, `explanation/${name}`, expectedText);
     await pressButton(page.getByRole('dialog'), 'Хаах');
   };
   const interceptRequests = handler => page.route(`${API_URL}/ai/**`, handler);

@@ -1,6 +1,6 @@
 import {validatePurchase} from '../../src/services/api/subscriptions';
 import {API_URL} from '../support/addresses';
-import {expect, getText, pressButton, test} from '../support/app';
+import {expect, interceptRequest, pressButton, test} from '../support/app';
 import {
   changePurchaseState,
   createLearnerAtGameLimit,
@@ -10,18 +10,13 @@ import {
   VALIDATION_URL,
 } from '../support/billing';
 import {openHub} from '../support/games';
-import {captureScreen} from '../support/screenshots';
-
-const captureState = async (page, name, expectedText) => {
-  await expect(getText(page, expectedText)).toBeVisible();
-  await captureScreen(page, `paywall/${name}`);
-};
+import {captureWithText} from '../support/screenshots';
 
 test('offer', async ({page}) => {
   await openPaywall(page, await createLearnerAtGameLimit());
-  await captureState(page, 'offer', 'AI тайлбар');
+  await captureWithText(page, 'paywall/offer', 'AI тайлбар');
   await pressButton(page, 'Худалдан авалт сэргээх');
-  await captureState(page, 'nothing-to-restore', /олдсонгүй/);
+  await captureWithText(page, 'paywall/nothing-to-restore', /олдсонгүй/);
   for (const [outcome, expectedText] of [
     ['cancelled', /цуцаллаа/],
     ['pending', /хүлээгдэж/],
@@ -29,26 +24,24 @@ test('offer', async ({page}) => {
   ]) {
     await setBillingOutcome(page, outcome);
     await pressButton(page, 'Худалдан авах');
-    await captureState(page, outcome, expectedText);
+    await captureWithText(page, `paywall/${outcome}`, expectedText);
   }
   await setBillingOutcome(page, 'purchased');
   await page.route(VALIDATION_URL, route => route.abort());
   await pressButton(page, 'Дахин оролдох');
-  await captureState(page, 'unconfirmed', /^Сүлжээ байхгүй/);
+  await captureWithText(page, 'paywall/unconfirmed', /^Сүлжээ байхгүй/);
   await page.unroute(VALIDATION_URL);
   await pressButton(page, 'Дахин оролдох');
-  await captureState(page, 'activated', 'Премиум эрх тань нээгдлээ');
+  await captureWithText(page, 'paywall/activated', 'Премиум эрх тань нээгдлээ');
 });
 
 test('loading and offline', async ({page}) => {
-  const heldRoute = new Promise(resolve =>
-    page.route(`${API_URL}/subscription`, resolve),
-  );
+  const pendingRoute = interceptRequest(page, `${API_URL}/subscription`);
   await openHub(page, await createLearnerAtGameLimit());
   await pressButton(page, /Хос тааруулах/);
-  await captureState(page, 'loading', 'Тоть Премиум');
-  await (await heldRoute).abort();
-  await captureState(page, 'offline', 'Сүлжээ байхгүй');
+  await captureWithText(page, 'paywall/loading', 'Тоть Премиум');
+  await (await pendingRoute).abort();
+  await captureWithText(page, 'paywall/offline', 'Сүлжээ байхгүй');
   await page.getByRole('link', {name: 'Нууцлал'}).click();
   await expect(page.getByRole('heading', {name: 'Нууцлал'})).toBeVisible();
 });
@@ -66,6 +59,6 @@ for (const [state, expectedText] of [
     await validatePurchase(learner.apiClient, purchase);
     await changePurchaseState(page, learner, purchase, state);
     await pressButton(page, /Хос тааруулах/);
-    await captureState(page, `subscription-${state}`, expectedText);
+    await captureWithText(page, `paywall/subscription-${state}`, expectedText);
   });
 }

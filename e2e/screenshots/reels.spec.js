@@ -1,5 +1,13 @@
 import {API_URL} from '../support/addresses';
-import {expect, getButton, getText, pressButton, test} from '../support/app';
+import {
+  expect,
+  getButton,
+  getText,
+  interceptRequest,
+  pressButton,
+  selectRadio,
+  test,
+} from '../support/app';
 import {
   fillVideoReel,
   getActiveReel,
@@ -13,8 +21,6 @@ import {captureScreen} from '../support/screenshots';
 const FEED_URL = `${API_URL}/reels?*`;
 const LAST_STARTER_TITLE = 'if-ийн ард will хэрэггүй';
 
-const selectTag = (page, name) => page.getByRole('radio', {name}).click();
-
 test('text reels and the daily limit', async ({page}) => {
   await openReels(page, {settings: {targets: ['zh', 'en']}});
   await getLikeButton(page).click();
@@ -25,14 +31,12 @@ test('text reels and the daily limit', async ({page}) => {
   await expect(getText(page, 'Тоть Премиум')).toBeVisible();
   await pressButton(page, 'Буцах');
   await captureScreen(page, 'reels/locked');
-  await selectTag(page, 'Соёл');
+  await selectRadio(page, 'Соёл');
   await captureScreen(page, 'reels/culture');
 });
 
 test('loading, offline, empty and the end of the feed', async ({page}) => {
-  const pendingRoute = new Promise(resolve =>
-    page.route(FEED_URL, resolve, {times: 1}),
-  );
+  const pendingRoute = interceptRequest(page, FEED_URL);
   await openReels(page, {settings: {targets: ['en']}});
   await captureScreen(page, 'reels/loading');
   await (await pendingRoute).abort();
@@ -44,7 +48,7 @@ test('loading, offline, empty and the end of the feed', async ({page}) => {
   await page.route(FEED_URL, route =>
     route.fulfill({json: {reels: [], nextCursor: null, remainingCount: 5}}),
   );
-  await selectTag(page, 'Соёл');
+  await selectRadio(page, 'Соёл');
   await captureScreen(page, 'reels/empty');
   await page.route(FEED_URL, async route => {
     const response = await route.fetch();
@@ -54,7 +58,7 @@ test('loading, offline, empty and the end of the feed', async ({page}) => {
       json: {...json, reels: json.reels.slice(0, 1), nextCursor: null},
     });
   });
-  await selectTag(page, 'Зөвлөгөө');
+  await selectRadio(page, 'Зөвлөгөө');
   await captureScreen(page, 'reels/end', () =>
     pressButton(page, 'Дараагийн рийл'),
   );

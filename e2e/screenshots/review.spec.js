@@ -1,3 +1,5 @@
+import {updateSettings} from '../../src/db/settings';
+import {MAX_DAILY_GOAL} from '../../src/domain/settings';
 import {findEntryId} from '../../test/database';
 import {API_URL} from '../support/addresses';
 import {
@@ -6,24 +8,29 @@ import {
   getLabel,
   getText,
   gradeCards,
+  interceptRequest,
   openApp,
   pressButton,
+  reconnectNetwork,
   requestCode,
+  selectRadio,
   test,
 } from '../support/app';
 import {createLearner, createUniqueName} from '../support/devices';
-import {captureScreen} from '../support/screenshots';
+import {captureScreen, captureWithText} from '../support/screenshots';
+import {markLevelKnown, seedGrades} from '../support/studyTools';
 
 test('sign-in and onboarding', async ({page}) => {
   await page.goto('/');
   await expect(getButton(page, 'Код авах')).toBeVisible();
   await captureScreen(page, 'sign-in/welcome');
   const code = await requestCode(page, `${createUniqueName()}@example.com`);
+  await captureScreen(page, 'sign-in/code');
   await getLabel(page, '6 оронтой код').fill('000000');
   await captureScreen(page, 'sign-in/wrong-code');
   await getLabel(page, '6 оронтой код').fill(code);
 
-  await page.getByRole('radio', {name: /Хоёуланг нь/}).click();
+  await selectRadio(page, /Хоёуланг нь/);
   await pressButton(page, 'Буцах');
   await captureScreen(page, 'onboarding/exit');
   await pressButton(page, 'Болих');
@@ -37,13 +44,11 @@ test('sign-in and onboarding', async ({page}) => {
 });
 
 test('restore on a new phone', async ({page}) => {
-  const heldRoute = new Promise(resolve =>
-    page.route(`${API_URL}/sync`, resolve),
-  );
+  const pendingRoute = interceptRequest(page, `${API_URL}/sync`);
   await openApp(page, await createLearner());
   await expect(getText(page, 'Ахицыг тань татаж байна')).toBeVisible();
   await captureScreen(page, 'sign-in/restore');
-  await (await heldRoute).abort();
+  await (await pendingRoute).abort();
   await captureScreen(page, 'sign-in/restore-offline');
 });
 
@@ -92,4 +97,32 @@ test('Home and review', async ({page, context}) => {
   await captureScreen(page, 'home/caught-up-unsynced');
   await pressButton(page, 'Шинэ үг сурах');
   await captureScreen(page, 'home/raise-goal');
+});
+
+test('Home of a new account, and at each limit of new cards', async ({
+  page,
+}) => {
+  const learner = await createLearner();
+  await openApp(page, learner);
+  await captureWithText(page, 'home/new', 'Давтаж эхлэх');
+
+  const captureLimit = async (name, settings, expectedText) => {
+    await updateSettings(learner.database, settings);
+    await learner.syncDatabase();
+    await reconnectNetwork(page);
+    await pressButton(page, 'Шинэ үг сурах');
+    await captureWithText(page, `home/${name}`, expectedText);
+    await pressButton(page, /^(Болих|Ойлголоо)$/);
+  };
+  await captureLimit('paused', {newCardsPaused: true}, /^Сэргээвэл/);
+  await seedGrades(learner, MAX_DAILY_GOAL);
+  await captureLimit('max-goal', {newCardsPaused: false}, /дээд хэмжээнд/);
+});
+
+test('Home with no new word left', async ({page}) => {
+  const learner = await createLearner({settings: {zhLevel: 6}});
+  await markLevelKnown(learner, 6);
+  await openApp(page, learner);
+  await pressButton(page, 'Шинэ үг сурах');
+  await captureWithText(page, 'home/level-finished', 'Шинэ үг үлдсэнгүй');
 });

@@ -7,39 +7,36 @@ import {
 } from '../../src/services/api/social';
 import {findEntryId} from '../../test/database';
 import {API_URL} from '../support/addresses';
-import {expect, getLabel, getText, pressButton, test} from '../support/app';
+import {getLabel, pressButton, test} from '../support/app';
 import {createLearner, createUniqueName} from '../support/devices';
-import {captureScreen} from '../support/screenshots';
+import {
+  captureScreen,
+  captureScrolledToText,
+  captureWithText,
+} from '../support/screenshots';
 import {
   addFriends,
   closeLeagueWeek,
   createLeagueGroup,
+  createLearners,
   openSocialScreen,
   syncGameXp,
 } from '../support/social';
-
-const createLearners = count =>
-  Promise.all(Array.from({length: count}, () => createLearner()));
-
-const captureWithText = async (page, text, name) => {
-  await expect(getText(page, text).first()).toBeVisible();
-  await captureScreen(page, `social/${name}`);
-};
 
 test('league', async ({page}) => {
   const members = await createLeagueGroup(3);
   await page.route(`${API_URL}/league`, () => {});
   await openSocialScreen(page, members[5], 'Лиг');
   await captureScreen(page, 'social/league-loading');
-  await captureWithText(page, 'Сүлжээ байхгүй', 'league-offline');
+  await captureWithText(page, 'social/league-offline', 'Сүлжээ байхгүй');
   await page.unroute(`${API_URL}/league`);
   await pressButton(page, 'Дахин оролдох');
-  await captureWithText(page, 'Дэвших бүс', 'league');
+  await captureWithText(page, 'social/league', 'Дэвших бүс');
   await pressButton(page, /^26-р байр/);
   await captureScreen(page, 'social/league-profile');
   await pressButton(page, 'Хаах');
   await closeLeagueWeek(members[5]);
-  await captureWithText(page, 'Маргад лигт дэвшлээ!', 'league-result');
+  await captureWithText(page, 'social/league-result', 'Маргад лигт дэвшлээ!');
   await pressButton(page, 'Үргэлжлүүлэх');
   await captureScreen(page, 'social/league-no-xp');
 });
@@ -50,7 +47,11 @@ test('friends', async ({page}) => {
     username: `wwwwww_${createUniqueName()}`,
   });
   await openSocialScreen(page, learner, 'Найзууд');
-  await captureWithText(page, 'Найзтайгаа хамт сураарай', 'friends-empty');
+  await captureWithText(
+    page,
+    'social/friends-empty',
+    'Найзтайгаа хамт сураарай',
+  );
 
   await addFriends(learner, [friend, longNameFriend]);
   await syncGameXp(longNameFriend, 58);
@@ -58,8 +59,9 @@ test('friends', async ({page}) => {
   await sendFriendRequest(learner.apiClient, recipient.user.id);
   await blockUser(learner.apiClient, blocked.user.id);
   await sendFriendRequest(sender.apiClient, learner.user.id);
-  await captureWithText(page, 'Ирсэн хүсэлт', 'friends');
+  await captureWithText(page, 'social/friends', 'Ирсэн хүсэлт');
   await pressButton(page, /^1-р байр/);
+  await captureScreen(page, 'social/friends-profile');
   await pressButton(page, 'Блоклох');
   await captureScreen(page, 'social/friends-block');
   await pressButton(page, 'Болих');
@@ -67,9 +69,9 @@ test('friends', async ({page}) => {
   await captureScreen(page, 'social/friends-blocked');
   await pressButton(page, 'Хаах');
   await getLabel(page, 'Найзаа нэрээр нь хайх').fill('toti');
-  await captureWithText(page, /^toti_/, 'friends-search');
+  await captureWithText(page, 'social/friends-search', /^toti_/);
   await getLabel(page, 'Найзаа нэрээр нь хайх').fill('тоть');
-  await captureWithText(page, /олдсонгүй/, 'friends-no-results');
+  await captureWithText(page, 'social/friends-no-results', /олдсонгүй/);
 });
 
 test('feed and post form', async ({page, context}) => {
@@ -77,7 +79,7 @@ test('feed and post form', async ({page, context}) => {
   await addFriends(learner, friends);
   await syncGameXp(learner, 34);
   await openSocialScreen(page, learner, 'Нийтлэл');
-  await captureWithText(page, 'Одоогоор нийтлэл алга', 'feed-empty');
+  await captureWithText(page, 'social/feed-empty', 'Одоогоор нийтлэл алга');
 
   const hiddenPost = await createPost(learner.apiClient, {text: 'Ном зарна'});
   await createPost(friends[0].apiClient, {
@@ -92,7 +94,7 @@ test('feed and post form', async ({page, context}) => {
   for (const {apiClient} of friends) {
     await reportPost(apiClient, {postId: hiddenPost.id, reason: 'spam'});
   }
-  await captureWithText(page, /^Өнөөдөр анх/, 'feed');
+  await captureWithText(page, 'social/feed', /^Өнөөдөр анх/);
   await pressButton(
     page.getByRole('article').filter({hasText: '图书馆'}),
     'Нийтлэлийн үйлдлүүд',
@@ -101,8 +103,7 @@ test('feed and post form', async ({page, context}) => {
   await pressButton(page, /^Гомдол гаргах/);
   await captureScreen(page, 'social/feed-report');
   await pressButton(page, 'Хаах');
-  await getText(page, 'Ном зарна').scrollIntoViewIfNeeded();
-  await captureWithText(page, /^Гомдол ирсэн/, 'feed-hidden-post');
+  await captureScrolledToText(page, 'social/feed-hidden-post', /^Гомдол ирсэн/);
   await pressButton(
     page.getByRole('article').filter({hasText: 'Ном зарна'}),
     'Нийтлэлийн үйлдлүүд',
@@ -117,15 +118,29 @@ test('feed and post form', async ({page, context}) => {
   await captureScreen(page, 'social/form-results');
   await pressButton(page, 'Хаах');
   await pressButton(page, 'Үг хавсаргах');
+  await captureScreen(page, 'social/form-no-words');
   await getLabel(page, 'Үг хайх').fill('xue');
-  await captureWithText(page, '学生', 'form-words');
+  await captureWithText(page, 'social/form-words', '学生');
   await pressButton(page, /^学生/);
   await getLabel(page, 'Нийтлэлийн бичвэр').fill('Шинэ үг сурлаа. '.repeat(32));
   await captureScreen(page, 'social/form-too-long');
   await getLabel(page, 'Нийтлэлийн бичвэр').fill('Шинэ үг сурлаа.');
   await context.setOffline(true);
   await pressButton(page, 'Нийтлэх');
-  await captureWithText(page, 'Сүлжээ байхгүй', 'form-offline');
+  await captureWithText(page, 'social/form-offline', 'Сүлжээ байхгүй');
   await pressButton(page, 'Буцах');
-  await captureWithText(page, 'Сүлжээ байхгүй', 'feed-offline');
+  await captureWithText(page, 'social/feed-offline', 'Сүлжээ байхгүй');
+});
+
+test('post form without a game result, and with a blocked word', async ({
+  page,
+}) => {
+  await openSocialScreen(page, await createLearner(), 'Нийтлэл');
+  await pressButton(page, 'Нийтлэл бичих');
+  await pressButton(page, 'Тоглоомын оноо хавсаргах');
+  await captureScreen(page, 'social/form-no-results');
+  await pressButton(page, 'Хаах');
+  await getLabel(page, 'Нийтлэлийн бичвэр').fill('NOVSH');
+  await pressButton(page, 'Нийтлэх');
+  await captureWithText(page, 'social/form-blocked-word', /хориотой үг/);
 });

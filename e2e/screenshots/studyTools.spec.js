@@ -1,29 +1,35 @@
 import {createGroup} from '../../src/db/groups';
+import {addDays, getLocalDate} from '../../src/domain/dates';
 import {GRADES} from '../../src/domain/scheduling';
 import {findEntryId} from '../../test/database';
 import {
   expect,
   getButton,
   getLabel,
-  getText,
   gradeCards,
   openApp,
   openTab,
   pressButton,
+  selectRadio,
   test,
 } from '../support/app';
 import {createLearner} from '../support/devices';
-import {captureScreen} from '../support/screenshots';
-import {answerLevelCheck, seedGrades, selectRadio} from '../support/studyTools';
+import {
+  captureScreen,
+  captureScrolledToText,
+  captureWithText,
+} from '../support/screenshots';
+import {
+  answerLevelCheck,
+  markLevelKnown,
+  seedGrades,
+} from '../support/studyTools';
 
 const SETTINGS = {targets: ['zh', 'en'], zhLevel: 4, enLevel: 'B2'};
 const TEXTS = {
   zh: '随着经济的发展，越来越多的年轻人选择去乌兰巴托工作。他们说：“虽然压力很大，但是机会也不少！”\n2026年，我积累了丰富的经验。',
   en: 'Researchers in Ulaanbaatar don’t agree on whether "rapid" urban growth is sustainable.\nNevertheless, 45% of well-known experts acknowledge its profound consequences (and costs).',
 };
-
-const scrollToText = (page, text) =>
-  getText(page, text).evaluate(element => element.scrollIntoView());
 
 test('progress, exam pace and backlog', async ({page}) => {
   const learner = await createLearner({settings: SETTINGS});
@@ -50,11 +56,16 @@ test('progress, exam pace and backlog', async ({page}) => {
 
   await pressButton(page, /^Миний ахиц/);
   await captureScreen(page, 'tools/progress');
-  await scrollToText(page, 'Сурсан үгс');
-  await captureScreen(page, 'tools/progress-levels');
-  await scrollToText(page, 'Ирэх 14 хоногийн давталт');
-  await captureScreen(page, 'tools/progress-hardest');
+  await captureScrolledToText(page, 'tools/progress-levels', 'Сурсан үгс');
+  await captureScrolledToText(
+    page,
+    'tools/progress-hardest',
+    'Ирэх 14 хоногийн давталт',
+  );
   await pressButton(page, /^Шалгалтын бэлтгэл/);
+  await openTab(page, 'Англи');
+  await captureScreen(page, 'tools/exam-form-english');
+  await openTab(page, 'Хятад');
   await pressButton(page, 'Дараагийн сар');
   await pressButton(page, 'Дараагийн сар');
   await selectRadio(page, /сарын 20$/);
@@ -72,12 +83,30 @@ test('progress, exam pace and backlog', async ({page}) => {
   await captureScreen(page, 'tools/exam-remove');
 });
 
+for (const [name, dayCount, level, expectedText] of [
+  ['covered', 30, 1, 'Бүх үгийг үзсэн байна'],
+  ['level-skipped', 30, 2, 'Сурч буй түвшин өөр байна'],
+  ['today', 0, 4, 'Шалгалт өнөөдөр'],
+  ['past', -3, 4, 'Шалгалтын өдөр өнгөрсөн'],
+]) {
+  test(`exam pace: ${name}`, async ({page}) => {
+    const date = addDays(getLocalDate(Date.now()), dayCount);
+    const learner = await createLearner({
+      settings: {zhLevel: 4, zhExam: {date, level}},
+    });
+    await markLevelKnown(learner, 1);
+    await openApp(page, learner);
+    await pressButton(page, /^Миний ахиц/);
+    await pressButton(page, /^HSK \d шалгалт/);
+    await captureWithText(page, `tools/exam-${name}`, expectedText);
+  });
+}
+
 test('empty progress, level check, known word and report', async ({page}) => {
   const learner = await createLearner({settings: SETTINGS});
   await openApp(page, learner);
   await pressButton(page, /^Миний ахиц/);
-  await scrollToText(page, 'Тогтоолт');
-  await captureScreen(page, 'tools/progress-empty');
+  await captureScrolledToText(page, 'tools/progress-empty', 'Тогтоолт');
   await pressButton(page, 'Буцах');
   await pressButton(page, 'Давтаж эхлэх');
   await pressButton(page, 'Энэ үгийг мэднэ');
@@ -101,6 +130,13 @@ test('empty progress, level check, known word and report', async ({page}) => {
   await captureScreen(page, 'tools/check-result');
   await pressButton(page, 'HSK 3 түвшнээс эхлэх');
   await expect(getButton(page, /^Хятад хэлний түвшин.*HSK 3/)).toBeVisible();
+  await pressButton(page, 'Түвшин тогтоох');
+  await openTab(page, 'Англи');
+  await pressButton(page, 'Эхлэх');
+  await pressButton(page, 'Энэ үгийг мэдэхгүй');
+  await captureScreen(page, 'tools/check-english');
+  await pressButton(page, 'Хаах');
+  await captureWithText(page, 'tools/check-quit', 'Сорилыг орхих уу?');
 });
 
 test('practice modes and the text reader', async ({page}) => {
@@ -131,17 +167,29 @@ test('practice modes and the text reader', async ({page}) => {
   await pressButton(page, 'Хаах');
   await pressButton(page, /^Бичих/);
   await captureScreen(page, 'tools/practice-typing');
+  await getLabel(page, 'Пиньинь').fill('jinqi');
+  await pressButton(page, 'Шалгах');
+  await captureScreen(page, 'tools/practice-wrong');
+  await pressButton(page, 'Дараах');
   await getLabel(page, 'Пиньинь').fill('jingji');
   await pressButton(page, 'Шалгах');
   await captureScreen(page, 'tools/practice-verdict');
   await pressButton(page, 'Дараах');
   await captureScreen(page, 'tools/practice-summary');
   await pressButton(page, 'Дуусгах');
+  await pressButton(page, /^经济:/);
+  await pressButton(page, /^Түр зогсоох/);
+  await pressButton(page, 'Дасгал');
+  await pressButton(page, /^Сонсох/);
+  await captureWithText(page, 'tools/practice-empty', 'Дасгал хийх үг алга');
+  await pressButton(page, 'Хаах');
+  await pressButton(page, 'Буцах');
   await pressButton(page, 'Буцах');
 
   await pressButton(page, 'Эхээс үг түүх');
-  await pressButton(page, 'Үгсэд задлах');
   await captureScreen(page, 'tools/reader-form');
+  await pressButton(page, 'Үгсэд задлах');
+  await captureScreen(page, 'tools/reader-no-words');
   for (const [lang, text] of Object.entries(TEXTS)) {
     await getLabel(page, 'Эх').fill(text);
     await pressButton(page, 'Үгсэд задлах');

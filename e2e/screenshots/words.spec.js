@@ -1,10 +1,23 @@
 import {updateCardPreference} from '../../src/db/cardPreferences';
-import {createGroup} from '../../src/db/groups';
-import {saveWord} from '../../src/db/words';
+import {createGroup, deleteGroup} from '../../src/db/groups';
+import {deleteWord, saveWord} from '../../src/db/words';
 import {findEntryId} from '../../test/database';
-import {getLabel, openApp, openTab, pressButton, test} from '../support/app';
+import {
+  getLabel,
+  getText,
+  openApp,
+  openTab,
+  pressButton,
+  reconnectNetwork,
+  selectRadio,
+  test,
+} from '../support/app';
 import {createLearner} from '../support/devices';
-import {captureScreen} from '../support/screenshots';
+import {
+  captureScreen,
+  captureScrolledToText,
+  captureWithText,
+} from '../support/screenshots';
 
 const createLearnerWithGroups = async () => {
   const learner = await createLearner({settings: {targets: ['zh', 'en']}});
@@ -38,11 +51,8 @@ const createLearnerWithGroups = async () => {
   return learner;
 };
 
-test.beforeEach(async ({page}) =>
-  openApp(page, await createLearnerWithGroups()),
-);
-
 test('dictionary and word detail', async ({page}) => {
+  await openApp(page, await createLearnerWithGroups());
   await openTab(page, 'Толь');
   await captureScreen(page, 'dictionary/empty');
   for (const [name, query] of [
@@ -59,6 +69,11 @@ test('dictionary and word detail', async ({page}) => {
   await page.getByRole('checkbox', {name: 'Хоол'}).click();
   await captureScreen(page, 'dictionary/add-to-group');
   await pressButton(page, 'Болсон');
+  await captureScrolledToText(
+    page,
+    'dictionary/word-usage',
+    'Хараахан сураагүй',
+  );
   await pressButton(page, 'Үгийн үйлдлүүд');
   await captureScreen(page, 'dictionary/word-actions');
   await pressButton(page, 'Утгыг нь өөрөө бичих');
@@ -76,11 +91,12 @@ test('dictionary and word detail', async ({page}) => {
   await pressButton(page, 'Арилгах');
   await captureScreen(page, 'dictionary/clear-history');
   await pressButton(page, 'Болих');
-  await page.getByRole('radio', {name: 'B1'}).click();
+  await selectRadio(page, 'B1');
   await captureScreen(page, 'dictionary/level');
 });
 
 test('decks', async ({page}) => {
+  await openApp(page, await createLearnerWithGroups());
   await openTab(page, 'Багц');
   await captureScreen(page, 'decks/list');
   await pressButton(page, /^HSK 1/);
@@ -95,7 +111,18 @@ test('decks', async ({page}) => {
   await pressButton(page, 'Хадгалах');
   await pressButton(page, /^内蒙古手把羊肉汤 /);
   await captureScreen(page, 'decks/own-word');
+  await pressButton(page, 'Үгийн үйлдлүүд');
+  await pressButton(page, 'Үгийг устгах');
+  await captureScreen(page, 'decks/delete-word');
+  await pressButton(page, 'Болих');
   await pressButton(page, 'Буцах');
+  await pressButton(page, /^苹果:/);
+  await pressButton(page, 'Бүлгээс хасах');
+  await captureScreen(page, 'decks/word-removed');
+  await pressButton(page, 'Бүлгийн үйлдлүүд');
+  await pressButton(page, 'Нэрийг солих');
+  await captureScreen(page, 'decks/rename-group');
+  await pressButton(page, 'Болих');
   await pressButton(page, 'Бүлгийн үйлдлүүд');
   await captureScreen(page, 'decks/group-actions');
   await pressButton(page, 'Бүлгийг устгах');
@@ -109,10 +136,15 @@ test('decks', async ({page}) => {
 });
 
 test('word form and import', async ({page, context}) => {
+  await openApp(page, await createLearnerWithGroups());
   await openTab(page, 'Багц');
   await pressButton(page, 'Үг нэмэх');
+  await captureScreen(page, 'word-form/empty');
   await getLabel(page, 'Үг (ханзаар)').fill('apple');
   await captureScreen(page, 'word-form/invalid');
+  await getLabel(page, 'Үг (ханзаар)').fill('蒙古包');
+  await pressButton(page, 'Автоматаар бөглөх');
+  await captureWithText(page, 'word-form/reading-only', /зөвхөн галигийг/);
   await context.setOffline(true);
   for (const [name, headword] of [
     ['duplicate-offline', '内蒙古手把羊肉汤'],
@@ -124,6 +156,11 @@ test('word form and import', async ({page, context}) => {
   }
   await pressButton(page, /^只 zhī/);
   await captureScreen(page, 'word-form/autofilled');
+  await pressButton(page, /Сонгоогүй$/);
+  await page.getByRole('checkbox', {name: 'Хоол'}).click();
+  await captureScreen(page, 'word-form/group-picker');
+  await pressButton(page, 'Болсон');
+  await captureScrolledToText(page, 'word-form/examples', 'Жишээ 1');
   await pressButton(page, 'Буцах');
   await captureScreen(page, 'word-form/discard');
   await pressButton(page, 'Хадгалахгүй гарах');
@@ -143,4 +180,43 @@ test('word form and import', async ({page, context}) => {
   await captureScreen(page, 'word-import/preview');
   await openTab(page, 'Алгасах: 2');
   await captureScreen(page, 'word-import/skipped');
+});
+
+test('an account without groups', async ({page}) => {
+  await openApp(page, await createLearner());
+  await openTab(page, 'Багц');
+  await captureScreen(page, 'decks/list-new');
+  await pressButton(page, /^HSK 1/);
+  await pressButton(page, /^我:/);
+  await pressButton(page, 'Бүлэгт нэмэх');
+  await captureWithText(page, 'decks/no-groups', /анхны бүлгээ/);
+});
+
+test('a word and a group that another device deleted', async ({page}) => {
+  const learner = await createLearner();
+  const {database} = learner;
+  const groupId = await createGroup(database, {name: 'Хоол', lang: 'zh'});
+  const wordId = await saveWord(database, {
+    lang: 'zh',
+    headword: '奶茶',
+    meaningMn: 'сүүтэй цай',
+    groupIds: [groupId],
+  });
+  await learner.syncDatabase();
+  await openApp(page, learner);
+  await openTab(page, 'Багц');
+  await pressButton(page, /^Хоол/);
+  await pressButton(page, /^奶茶 /);
+  await pressButton(page, 'Үгийн үйлдлүүд');
+  await pressButton(page, 'Үгийг засах');
+
+  await deleteWord(database, wordId);
+  await deleteGroup(database, groupId);
+  await learner.syncDatabase();
+  await reconnectNetwork(page);
+  await captureWithText(page, 'word-form/missing', /устгагдсан/);
+  await getText(page, 'Буцах').click();
+  await captureWithText(page, 'decks/missing-word', /устгагдсан/);
+  await getText(page, 'Буцах').click();
+  await captureWithText(page, 'decks/missing-deck', 'Энэ багц олдсонгүй');
 });

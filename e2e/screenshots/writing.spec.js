@@ -5,6 +5,7 @@ import {
   expect,
   getButton,
   getText,
+  interceptRequest,
   openApp,
   pressButton,
   test,
@@ -25,14 +26,12 @@ test.use(MICROPHONE_OPTIONS);
 const FALLING_CURVE = [0.86, 0.88, 0.8, 0.66, 0.55, 0.37, 0.2, 0.12];
 
 const interceptScoring = page =>
-  new Promise(resolve =>
-    page.route(`${API_URL}/speech/score`, resolve, {times: 1}),
-  );
+  interceptRequest(page, `${API_URL}/speech/score`);
 
 const recordAgain = async page => {
-  const interceptedRoute = interceptScoring(page);
+  const pendingRoute = interceptScoring(page);
   await pressButton(page, 'Дахин хэлэх');
-  return interceptedRoute;
+  return pendingRoute;
 };
 
 test('tracing', async ({page}) => {
@@ -69,10 +68,10 @@ test('pronunciation and summary', async ({page}) => {
   const {characters} = await startWriting(page, '人');
   await drawStrokes(page, characters[0].strokes);
   await captureScreen(page, 'writing/ready');
-  const interceptedRoute = interceptScoring(page);
+  const pendingRoute = interceptScoring(page);
   await pressButton(page, 'Дуудлага шалгах');
   await captureScreen(page, 'writing/recording');
-  const route = await interceptedRoute;
+  const route = await pendingRoute;
   await captureScreen(page, 'writing/scoring');
   await route.fulfill({status: 422, json: {code: 'no_speech'}});
   await captureScreen(page, 'writing/silent');

@@ -38,6 +38,22 @@ export const openApp = async (page, learner) => {
   await page.goto(APP_URL);
 };
 
+/** Goes offline and online again, which starts a sync. */
+export const reconnectNetwork = async page => {
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+};
+
+/** Resolves to the route of the next request to `url`, which waits until the test handles it. */
+export const interceptRequest = (page, url) =>
+  new Promise(resolve => page.route(url, resolve, {times: 1}));
+
+export const denyNotifications = page =>
+  page.addInitScript(() => localStorage.setItem('pushFake:isDenied', 'true'));
+
+export const selectRadio = (page, name) =>
+  page.getByRole('radio', {name, exact: true}).click();
+
 export const getButton = (page, name) =>
   page.getByRole('button', {name, exact: true});
 

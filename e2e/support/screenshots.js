@@ -1,3 +1,5 @@
+import {expect, getText} from './app';
+
 const VIEWPORTS = [
   {width: 320, height: 568},
   {width: 390, height: 844},
@@ -25,3 +27,13 @@ export const captureScreen = async (page, name, enterState) => {
     }
   }
 };
+
+export const captureWithText = async (page, name, expectedText) => {
+  await expect(getText(page, expectedText).first()).toBeVisible();
+  await captureScreen(page, name);
+};
+
+export const captureScrolledToText = (page, name, text) =>
+  captureScreen(page, name, () =>
+    getText(page, text).evaluate(element => element.scrollIntoView()),
+  );

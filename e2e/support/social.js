@@ -19,6 +19,9 @@ export const openSocialScreen = async (page, learner, tabName) => {
   await openSocialTab(page, tabName);
 };
 
+export const createLearners = count =>
+  Promise.all(Array.from({length: count}, () => createLearner()));
+
 export const addFriends = async (learner, friends) => {
   for (const friend of friends) {
     await sendFriendRequest(learner.apiClient, friend.user.id);

@@ -1,3 +1,4 @@
+import {updateCardPreference} from '../../src/db/cardPreferences';
 import {findEntriesByForms} from '../../src/db/dictionary';
 import {getMeaningLabel} from '../../src/domain/games/glosses';
 import {QUESTION_COUNT} from '../../src/domain/levelCheck';
@@ -15,6 +16,14 @@ export const seedGrades = async (learner, cardCount, options) => {
   }
   await learner.syncDatabase();
   return cardIds;
+};
+
+export const markLevelKnown = async (learner, level) => {
+  const {database} = learner;
+  for (const cardId of await listLevelEntryIds(database, 'hskV3', level)) {
+    await updateCardPreference(database, cardId, {known: true});
+  }
+  await learner.syncDatabase();
 };
 
 /** Answers a Chinese level check as a learner who knows exactly the words below `level`. */
@@ -35,6 +44,3 @@ export const answerLevelCheck = async (page, database, level) => {
     await pressButton(page, knownLabel ?? 'Энэ үгийг мэдэхгүй');
   }
 };
-
-export const selectRadio = (page, name) =>
-  page.getByRole('radio', {name, exact: true}).click();
