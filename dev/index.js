@@ -8,8 +8,8 @@ import {API_URL} from './addresses';
 import {fakeBilling} from './billing.fake';
 import {createBrowserServices} from './browser/browserServices';
 import {addHanFallbackFont} from './browser/hanFallbackFont';
+import './browser/nativeLayout.css';
 import {ignorePlaybackInterruptions} from './browser/playbackInterruptions';
-import './browser/textInputs.css';
 import {crashReporterFake} from './crashReporter.fake';
 import {createPushFake} from './push.fake';
 
