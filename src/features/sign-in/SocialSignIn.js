@@ -28,6 +28,7 @@ const SocialSignIn = () => {
             aria-label={strings.formatProvider(provider.name)}
             isStacked={providers.length > 2}
             isLoading={signIn.isPending && signIn.variables === provider.id}
+            disabled={signIn.isPending && signIn.variables !== provider.id}
             style={styles.button}
             onPress={() => signIn.mutate(provider.id)}
           />
