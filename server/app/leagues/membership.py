@@ -1,9 +1,11 @@
 """Updates a user's membership of the current league week from their synced records."""
 
 from datetime import date, datetime
+from functools import cache
 from uuid import UUID
 
-from sqlmodel import Session, select
+from sqlalchemy import Executable
+from sqlmodel import Session, bindparam, select
 
 from app.database import acquire_advisory_lock
 from app.friends.service import list_friend_ids
@@ -13,6 +15,11 @@ from app.leagues.rules import GROUP_SIZE, get_week_start
 from app.leagues.weekly_xp import calculate_weekly_xp
 from app.live.notifications import notify_users
 from app.users.models import User
+
+
+@cache
+def select_member_ids() -> Executable:
+    return select(LeagueMember.user_id).where(LeagueMember.group_id == bindparam("group_id"))
 
 
 def assign_group(session: Session, user: User, week_start: date) -> UUID:
@@ -55,6 +62,6 @@ def update_membership(session: Session, user: User, now: datetime) -> None:
     else:
         member.weekly_xp, member.xp_reached_at = weekly_xp, now
 
-    member_ids = select(LeagueMember.user_id).where(LeagueMember.group_id == member.group_id)
-    notify_users(session, "league", {user.id, *session.exec(member_ids)})
+    member_ids = session.connection().scalars(select_member_ids(), {"group_id": member.group_id})
+    notify_users(session, "league", {user.id, *member_ids.all()})
     notify_users(session, "friends", [user.id, *list_friend_ids(session, user.id)])
