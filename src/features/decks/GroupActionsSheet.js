@@ -8,12 +8,11 @@ import GroupDialog from '../../components/words/GroupDialog';
 import wordStrings from '../../components/words/strings';
 import {listDeckItems} from '../../db/decks';
 import {deleteGroup, renameGroup} from '../../db/groups';
-import {getErrorMessage} from '../../domain/errorMessages';
 import {formatWordList, getExportFileName} from '../../domain/wordExport';
 import {useAccount} from '../../hooks/useAccount';
 import {useLocalMutation} from '../../hooks/useLocalMutation';
 import {useServices} from '../../services/ServicesContext';
-import {showToast} from '../../store/uiStore';
+import {showErrorToast} from '../../store/uiStore';
 import strings from './strings';
 
 const GroupActionsSheet = ({
@@ -38,7 +37,7 @@ const GroupActionsSheet = ({
       });
     },
     onSuccess: onDismiss,
-    onError: error => showToast(getErrorMessage(error)),
+    onError: showErrorToast,
   });
 
   if (dialog === 'rename') {

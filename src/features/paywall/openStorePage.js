@@ -1,6 +1,5 @@
 import {Linking} from 'react-native';
-import {getErrorMessage} from '../../domain/errorMessages';
-import {showToast} from '../../store/uiStore';
+import {showErrorToast} from '../../store/uiStore';
 
 const MANAGEMENT_URLS = {
   app_store: 'https://apps.apple.com/account/subscriptions',
@@ -9,6 +8,4 @@ const MANAGEMENT_URLS = {
 
 /** Opens the page that manages a subscription. Its store may be the other platform's. */
 export const openStorePage = ({store}) =>
-  Linking.openURL(MANAGEMENT_URLS[store]).catch(error =>
-    showToast(getErrorMessage(error)),
-  );
+  Linking.openURL(MANAGEMENT_URLS[store]).catch(showErrorToast);
