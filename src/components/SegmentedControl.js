@@ -22,12 +22,12 @@ const SegmentedControl = ({options, value, onChange, style}) => {
             <View
               style={[
                 styles.indicator,
-                isSelected && {backgroundColor: colors.surface},
+                isSelected && {backgroundColor: colors.segment},
               ]}>
               <Text
                 variant="captionBold"
                 size={14}
-                color={isSelected ? 'primary' : 'text'}
+                color={isSelected ? 'onSegment' : 'text'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.3}>
                 {option.label}
