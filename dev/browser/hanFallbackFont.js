@@ -7,6 +7,9 @@ const HAN_RANGE = 'U+3000-303F, U+3400-9FFF, U+FF00-FFEF';
 export const addHanFallbackFont = () => {
   const source = `url("${Asset.fromModule(FONT_SOURCES[FONTS.han]).uri}")`;
   for (const family of [FONTS.regular, FONTS.reading]) {
-    document.fonts.add(new FontFace(family, source, {unicodeRange: HAN_RANGE}));
+    const fontFace = new FontFace(family, source, {unicodeRange: HAN_RANGE});
+    document.fonts.add(fontFace);
+    // A load at first use would fail offline.
+    fontFace.load().catch(console.warn);
   }
 };
