@@ -5,7 +5,7 @@ export const writeEntryTables = (database, entries) => {
   database.exec(`
     CREATE TABLE entries (
       id TEXT PRIMARY KEY, lang TEXT NOT NULL, headword TEXT NOT NULL, traditional TEXT,
-      pinyin TEXT, ipa TEXT, meaningMn TEXT NOT NULL,
+      pinyin TEXT, ipa TEXT, meaningMn TEXT NOT NULL, levels TEXT NOT NULL,
       details TEXT NOT NULL -- JSON with the other DictEntry fields
     );
     CREATE TABLE levelEntries (
@@ -24,6 +24,7 @@ export const writeEntryTables = (database, entries) => {
         pinyin,
         ipa,
         meaningMn,
+        levels,
         ...details
       }) => [
         id,
@@ -33,6 +34,7 @@ export const writeEntryTables = (database, entries) => {
         pinyin,
         ipa,
         meaningMn,
+        JSON.stringify(levels),
         JSON.stringify(details),
       ],
     ),

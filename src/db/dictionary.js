@@ -11,24 +11,30 @@ const DEFAULT_RESULT_LIMIT = 30;
  * @property {string} [pinyin] One group per word of `text`.
  * @property {string[]} [alternatives] Other correct orders of the words of `text`.
  *
- * @typedef {object} DictEntry
+ * @typedef {object} EntrySummary The fields that a list shows.
  * @property {string} id
  * @property {'zh' | 'en'} lang
  * @property {string} headword
- * @property {string | null} traditional
  * @property {string | null} pinyin One space separates the syllables.
- * @property {number[] | null} tones
  * @property {string | null} ipa
+ * @property {string} meaningMn The distinct meanings of the entry's senses, joined by "; ".
  * @property {{hskV3?: number, hskV2?: number, cefr?: number}} levels
- * @property {string} meaningMn The distinct meanings of `senses`, joined by "; ".
+ *
+ * @typedef {object} EntryDetails
+ * @property {string | null} traditional
+ * @property {number[] | null} tones
  * @property {string[]} variantForms
  * @property {{partOfSpeech: string, meaningMn: string, ipa?: string, example: Example}[]} senses
  * @property {Example[]} examples
+ *
+ * @typedef {EntrySummary & EntryDetails} DictEntry
  */
+
+const parseSummary = row => ({...row, levels: JSON.parse(row.levels)});
 
 /** @returns {DictEntry} */
 export const parseEntry = ({details, ...columns}) => {
-  const entry = {...columns, ...JSON.parse(details)};
+  const entry = {...parseSummary(columns), ...JSON.parse(details)};
   return {...entry, examples: entry.senses.map(sense => sense.example)};
 };
 
@@ -42,12 +48,13 @@ export const listEntries = async (database, entryIds) => {
 };
 
 // matchRank orders whole terms, then prefixes, then infixes, and within each the typed spelling first.
+// Without the cast, SQLite compiles the statement again each time that $limit is bound.
 const SEARCH_STATEMENT = `
   WITH queryKeys AS MATERIALIZED (
     SELECT value ->> 'field' AS field, value ->> 'term' AS term, value ->> 'spelling' AS spelling
     FROM json_each($keys)
   )
-  SELECT entries.* FROM (
+  SELECT id, lang, headword, pinyin, ipa, meaningMn, levels FROM (
     SELECT entryId,
       CASE $syllabus WHEN 'hskV3' THEN hskV3 WHEN 'hskV2' THEN hskV2 ELSE cefr END AS level,
       min(
@@ -58,14 +65,14 @@ const SEARCH_STATEMENT = `
     WHERE lang = $lang AND terms.field = queryKeys.field
       AND terms.term BETWEEN queryKeys.term AND queryKeys.term || char(0x10ffff)
       AND ($level IS NULL OR level = $level)
-    GROUP BY entryId ORDER BY matchRank, level NULLS LAST, entryId LIMIT $limit
+    GROUP BY entryId ORDER BY matchRank, level NULLS LAST, entryId LIMIT CAST($limit AS INTEGER)
   ) CROSS JOIN dictionary.entries ON id = entryId
   ORDER BY matchRank, level NULLS LAST, entryId`;
 
 /**
  * Lists the entries that match `query` by quality of match, level and frequency. `level` filters
  * within the syllabus that `settings` selects.
- * @returns {Promise<DictEntry[]>}
+ * @returns {Promise<EntrySummary[]>}
  */
 export const searchEntries = async (
   database,
@@ -84,7 +91,7 @@ export const searchEntries = async (
     $level: level,
     $limit: limit,
   });
-  return rows.map(parseEntry);
+  return rows.map(parseSummary);
 };
 
 /**
