@@ -70,9 +70,16 @@ export const requeueRecords = (
     }
   });
 
-export const listAllRecordKeys = database =>
-  database.getAllAsync(
-    RECORD_TYPE_NAMES.map(
-      name => `SELECT '${name}' AS recordType, id FROM ${name}`,
-    ).join(' UNION ALL '),
-  );
+export const requeueAllRecords = database =>
+  runTransaction(database, async () => {
+    for (const recordType of RECORD_TYPE_NAMES) {
+      await database.runAsync(
+        `UPDATE ${recordType} SET sequence = lastSequence + rowNumber
+         FROM (SELECT id, row_number() OVER () AS rowNumber FROM ${recordType}) AS ids, syncMetadata
+         WHERE ${recordType}.id = ids.id`,
+      );
+      await database.runAsync(
+        `UPDATE syncMetadata SET lastSequence = lastSequence + (SELECT count(*) FROM ${recordType})`,
+      );
+    }
+  });

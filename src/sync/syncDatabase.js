@@ -1,8 +1,8 @@
 import {recomputeStaleData, storePulledPage} from '../db/pulledChanges';
 import {
   countPendingRecords,
-  listAllRecordKeys,
   readPendingBatch,
+  requeueAllRecords,
   requeueRecords,
 } from '../db/syncQueue';
 import {syncChanges} from '../services/api/sync';
@@ -93,7 +93,7 @@ export const syncDatabase = async (connection, options) => {
     }
     // The server was restored from a backup: send everything again and pull from the start.
     const {database, storage} = connection;
-    await requeueRecords(database, await listAllRecordKeys(database));
+    await requeueAllRecords(database);
     await saveQueueState(storage, {
       ...(await loadQueueState(connection)),
       cursor: 0,
