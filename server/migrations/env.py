@@ -17,6 +17,8 @@ with create_engine(database_url, poolclass=NullPool).connect() as connection:
     context.configure(
         connection=connection,
         target_metadata=SQLModel.metadata,
+        # Holding one migration's locks during the next can deadlock with a running API.
+        transaction_per_migration=True,
         # Celery's database broker creates its own tables, which autogenerate would drop.
         include_name=lambda name, _type, _parents: not str(name).startswith("kombu_"),
     )
