@@ -8,7 +8,7 @@ import {useSyncStore} from '../store/syncStore';
 import {syncDatabase} from './syncDatabase';
 import {createSyncScheduler} from './syncScheduler';
 
-// Small enough to upload within the request timeout on a 2G connection.
+// Small enough to transfer within the request timeout on a 2G connection.
 const RETRY_BATCH_SIZE = 100;
 
 const updateTimezone = async database => {

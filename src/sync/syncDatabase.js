@@ -8,18 +8,24 @@ import {
 import {syncChanges} from '../services/api/sync';
 import {loadQueueState, saveQueueState} from './queueState';
 
-// The server's limit.
-const DEFAULT_BATCH_SIZE = 2000;
+// The server's limit for a batch and for a page.
+const MAX_BATCH_SIZE = 2000;
+// After a faster exchange, twice as many records still fit within the request timeout.
+const FAST_EXCHANGE_MS = 2500;
 
 /** Sends one batch, stores one page, and returns the response with the next queue state. */
 const exchangeBatch = async (
   {database, storage, apiClient, signal},
-  state,
-  batch,
+  {state, batch, pageSize},
 ) => {
   const response = await syncChanges(
     apiClient,
-    {cursor: state.cursor, revision: state.revision, changes: batch.changes},
+    {
+      cursor: state.cursor,
+      revision: state.revision,
+      pageSize,
+      changes: batch.changes,
+    },
     signal,
   );
   await storePulledPage(
@@ -53,7 +59,7 @@ const exchangeBatch = async (
 
 const exchangeAllBatches = async (
   connection,
-  {batchSize = DEFAULT_BATCH_SIZE, onResponse} = {},
+  {batchSize: initialBatchSize = MAX_BATCH_SIZE, onResponse} = {},
 ) => {
   const {database, storage} = connection;
   let state = await loadQueueState(connection);
@@ -62,16 +68,20 @@ const exchangeAllBatches = async (
     state = {...state, rejected: []};
     await saveQueueState(storage, state);
   }
+  let batchSize = initialBatchSize;
   const readNextBatch = () =>
     readPendingBatch(database, state.acknowledgedSequence, batchSize);
   let batch = await readNextBatch();
   let isComplete = false;
   while (!isComplete) {
+    const startTime = performance.now();
     const {response, nextState, isPullComplete} = await exchangeBatch(
       connection,
-      state,
-      batch,
+      {state, batch, pageSize: batchSize},
     );
+    if (performance.now() - startTime < FAST_EXCHANGE_MS) {
+      batchSize = Math.min(2 * batchSize, MAX_BATCH_SIZE);
+    }
     onResponse?.(response);
     state = nextState;
     batch = await readNextBatch();

@@ -48,7 +48,7 @@ def build_totals_insert() -> Executable:
 def update_progress(session: Session, user: User, previous_sequence: int) -> set[date]:
     """Account for the rows written after `previous_sequence`, and return the recomputed dates."""
     written_range = SequenceRange(
-        owner_id=user.id, first=previous_sequence + 1, last=user.last_sequence
+        owner_id=user.id, first_sequence=previous_sequence + 1, last_sequence=user.last_sequence
     )
     local_dates = set(session.connection().scalars(select_written_dates(), written_range))
     if local_dates:

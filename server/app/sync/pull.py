@@ -2,7 +2,6 @@
 
 from functools import cache
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import ARRAY, Executable, Integer, Row, String, any_, bindparam, select, union_all
 from sqlmodel import Session
@@ -10,8 +9,6 @@ from sqlmodel import Session
 from app.database import OWNER_ID
 from app.sync.record_types import RECORD_TYPES, RecordType
 from app.sync.sequences import SequenceRange, match_sequence_range
-
-PAGE_RECORD_COUNT = 2000
 
 # A record in its JSON form. It was validated when it was pushed.
 PulledRecord = dict[str, Any]
@@ -45,13 +42,13 @@ def select_records_by_id(record_type: RecordType) -> Executable:
     )
 
 
-def find_page(session: Session, user_id: UUID, cursor: int, last_sequence: int) -> SequenceRange:
-    """Return the range of at most PAGE_RECORD_COUNT rows after `cursor`, up to `last_sequence`."""
-    page = SequenceRange(owner_id=user_id, first=cursor + 1, last=last_sequence)
-    if last_sequence - cursor > PAGE_RECORD_COUNT:
-        parameters = {**page, "record_count": PAGE_RECORD_COUNT}
-        page["last"] = session.connection().scalar(select_page_end(), parameters) or last_sequence
-    return page
+def find_page(session: Session, unseen_range: SequenceRange, page_size: int) -> SequenceRange:
+    """Return the start of `unseen_range` that holds at most `page_size` rows."""
+    if unseen_range["last_sequence"] - unseen_range["first_sequence"] < page_size:
+        return unseen_range
+    parameters = {**unseen_range, "record_count": page_size}
+    page_end = session.connection().scalar(select_page_end(), parameters)
+    return {**unseen_range, "last_sequence": page_end} if page_end else unseen_range
 
 
 def list_pulled_records(
@@ -60,7 +57,7 @@ def list_pulled_records(
     """List the records in `page`, and those that won over the device's `superseded_ids`."""
     connection = session.connection()
     rows: list[Row[Any]] = []
-    if page["first"] <= page["last"]:
+    if page["first_sequence"] <= page["last_sequence"]:
         rows += connection.execute(select_records_in_range(record_type), page).all()
     if remaining_ids := set(superseded_ids).difference(row.id for row in rows):
         parameters = {"owner_id": page["owner_id"], "ids": list(remaining_ids)}

@@ -17,6 +17,7 @@ from app.users.schemas import Account
 from app.words.schemas import GroupRecord, GroupWordRecord, WordRecord
 
 MAX_BATCH_RECORD_COUNT = 2000
+MAX_PAGE_SIZE = 2000
 
 RejectionCode = Literal["invalid_record", "future_timestamp"]
 
@@ -73,6 +74,7 @@ class PulledChanges(ApiModel):
 class SyncRequest(ApiModel):
     cursor: Annotated[int, Field(ge=0, lt=2**53)]
     revision: UUID | None = Field(default=None, description="The value received with `cursor`.")
+    page_size: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE
     changes: PushedChanges
 
 

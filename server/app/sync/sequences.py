@@ -12,11 +12,12 @@ class SequenceRange(TypedDict):
     """The parameters of `match_sequence_range`. Both ends are inclusive."""
 
     owner_id: UUID
-    first: int
-    last: int
+    first_sequence: int
+    last_sequence: int
 
 
 def match_sequence_range(table: Table) -> ColumnElement[bool]:
     return and_(
-        table.c.user_id == OWNER_ID, table.c.sequence.between(bindparam("first"), bindparam("last"))
+        table.c.user_id == OWNER_ID,
+        table.c.sequence.between(bindparam("first_sequence"), bindparam("last_sequence")),
     )

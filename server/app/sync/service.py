@@ -11,6 +11,7 @@ from app.sync.push import store_changes
 from app.sync.record_types import RECORD_TYPES
 from app.sync.revisions import start_revision, validate_cursor
 from app.sync.schemas import SyncRequest
+from app.sync.sequences import SequenceRange
 from app.users.models import User
 from app.users.schemas import Account
 from app.users.service import lock_user
@@ -32,7 +33,10 @@ def exchange_changes(session: Session, user: User, request: SyncRequest) -> dict
         if overlaps_week(affected_dates, now) or request.changes.words:
             update_membership(session, user, now)
 
-    page = find_page(session, user.id, request.cursor, previous_sequence)
+    unseen_range = SequenceRange(
+        owner_id=user.id, first_sequence=request.cursor + 1, last_sequence=previous_sequence
+    )
+    page = find_page(session, unseen_range, request.page_size)
     changes = {
         record_type.json_name: list_pulled_records(
             session, record_type, page, push_result.superseded_ids.get(record_type, [])
@@ -45,7 +49,7 @@ def exchange_changes(session: Session, user: User, request: SyncRequest) -> dict
         "changes": changes,
         "rejected": push_result.rejected,
         # After the last page, the cursor skips the rows that this request wrote.
-        "cursor": user.last_sequence if page["last"] == previous_sequence else page["last"],
+        "cursor": user.last_sequence if page == unseen_range else page["last_sequence"],
         "revision": user.revision,
         "lastSequence": user.last_sequence,
         "serverTime": now_ms,
