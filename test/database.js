@@ -41,7 +41,11 @@ export const openSqlite = (filePath = ':memory:') => {
     getAllAsync,
     getFirstAsync: async (sql, parameters) =>
       (await getAllAsync(sql, parameters))[0] ?? null,
-    closeAsync: async () => connection.close(),
+    closeAsync: async () => {
+      // While cached statements exist, a close does not checkpoint.
+      connection.exec('PRAGMA main.wal_checkpoint(TRUNCATE)');
+      connection.close();
+    },
     withTransactionAsync: async task => {
       connection.exec('BEGIN');
       try {

@@ -12,7 +12,12 @@ export const createAccountDatabases = installDictionary => ({
     const database = await openDatabaseAsync(getDatabaseName(userId), {
       useNewConnection: true,
     });
-    await prepareDatabase(database, dictionaryPath);
+    try {
+      await prepareDatabase(database, dictionaryPath);
+    } catch (error) {
+      await database.closeAsync();
+      throw error;
+    }
     return addGracefulClose(addStatementCache(database));
   },
 

@@ -34,6 +34,16 @@ test('an opened database has the dictionary attached', async () => {
   expect(schemas.map(schema => schema.name)).toContain('dictionary');
 });
 
+test('a failed migration closes the connection', async () => {
+  const connection = {
+    execAsync: jest.fn().mockRejectedValue(new Error('disk is full')),
+    closeAsync: jest.fn(),
+  };
+  openDatabaseAsync.mockResolvedValueOnce(connection);
+  await expect(openDatabase('first')).rejects.toThrow('disk is full');
+  expect(connection.closeAsync).toHaveBeenCalled();
+});
+
 test('each account has its own file', async () => {
   expect(await getOpenedFileName('first')).not.toBe(
     await getOpenedFileName('second'),
