@@ -36,7 +36,7 @@ const DATE_EVENT_QUERY = `
   FROM writingAttempts WHERE ${IS_SELECTED_DATE} AND NOT deleted GROUP BY localDate, char`;
 
 /** Returns the `{streak}` of each changed row, which is 0 in a new row. */
-const addEvents = (database, eventQuery, parameters) =>
+const addEventsToTotals = (database, eventQuery, parameters) =>
   database.getAllAsync(
     `WITH events (localDate, xp, isCard, isNewCard, isRecalled, isGame) AS (${eventQuery})
      INSERT INTO dailyTotals (localDate, xp, cardCount, newCardCount, recalledCount, gameCount)
@@ -98,13 +98,13 @@ export const updateDailyTotals = async (database, localDates) => {
     `DELETE FROM dailyTotals WHERE ${IS_SELECTED_DATE}`,
     parameters,
   );
-  await addEvents(database, DATE_EVENT_QUERY, parameters);
+  await addEventsToTotals(database, DATE_EVENT_QUERY, parameters);
   await updateStreaks(database, [...localDates].sort()[0]);
 };
 
 /** Adds a stored log whose date is later than its card's others. The caller holds a transaction. */
 export const addLogToTotals = async (database, {id, localDate}) => {
-  const [{streak}] = await addEvents(
+  const [{streak}] = await addEventsToTotals(
     database,
     buildReviewEventQuery('id = ?'),
     [id],

@@ -1,4 +1,5 @@
-// Derives `deckCards`, which has a row for each card of each deck and none for orphans.
+// Derives `deckCards`, which has a row for each card of each deck and none for orphans. Every
+// dictionary entry has a level, and so at least one row.
 import {OWN_DECK_ID, SAVED_DECK_ID} from './deckCards';
 import {runTransaction} from './transactions';
 

@@ -21,7 +21,11 @@ export const listLevelDeckIds = (
     getDeckId({lang, level}, settings),
   );
 
-/** Lists by deck and then by position. A level's cards tie, and their ids are in frequency order. */
+/** Builds the ORDER BY terms of a deck's list. A level's ids are in frequency order. */
+export const buildListOrder = deckId =>
+  deckId === OWN_DECK_ID ? 'position DESC, cardId DESC' : 'position, cardId';
+
+/** Lists cards in the order in which they are introduced. */
 export const listUnstartedCardIds = async (database, deckIds, limit) => {
   const rows = await database.getAllAsync(
     `SELECT cardId FROM deckCards
@@ -37,7 +41,8 @@ export const listCardsByWeakness = (database, deckId) =>
   database.getAllAsync(
     `SELECT cardId, cards.id IS NULL AS isNew FROM deckCards
      LEFT JOIN cards ON cards.id = cardId AND deckCards.state != 'new'
-     WHERE deckId = ? AND ${IS_ACTIVE} ORDER BY isNew, ease, intervalDays, position, cardId`,
+     WHERE deckId = ? AND ${IS_ACTIVE}
+     ORDER BY isNew, ease, intervalDays, ${buildListOrder(deckId)}`,
     [deckId],
   );
 

@@ -1,5 +1,5 @@
 import {LEVELS} from '../domain/levels';
-import {countDeckCards, getDeckId} from './deckCards';
+import {buildListOrder, countDeckCards, getDeckId} from './deckCards';
 import {listGroups} from './groups';
 import {getSettings} from './settings';
 import {listStudyItems} from './studyItems';
@@ -11,11 +11,10 @@ export const listDeckItems = async (
   database,
   {deck, settings, limit = NO_LIMIT},
 ) => {
-  const direction = deck.isOwnWords ? 'DESC' : 'ASC';
+  const deckId = getDeckId(deck, settings);
   const rows = await database.getAllAsync(
-    `SELECT cardId FROM deckCards WHERE deckId = ?
-     ORDER BY position ${direction}, cardId ${direction} LIMIT ?`,
-    [getDeckId(deck, settings), limit],
+    `SELECT cardId FROM deckCards WHERE deckId = ? ORDER BY ${buildListOrder(deckId)} LIMIT ?`,
+    [deckId, limit],
   );
   return listStudyItems(
     database,

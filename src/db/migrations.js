@@ -105,6 +105,7 @@ const CREATE_DECK_CARDS = `
   ) WITHOUT ROWID;
   CREATE INDEX deckCardsByPosition ON deckCards (deckId, position);
   CREATE INDEX deckCardsByState ON deckCards (deckId, suspended, state, position);
+  DROP INDEX wordsByCreatedAt;
   CREATE TABLE deckMetadata (levelChecksum TEXT);
   INSERT INTO deckMetadata VALUES (NULL);`;
 

@@ -48,3 +48,13 @@ test('typing leaves out an own word without pinyin', async () => {
     words[0].id,
   ]);
 });
+
+test('a round of unstudied own words favours the newest', async () => {
+  const words = Array.from({length: 300}, (_, createdAt) =>
+    buildWord({createdAt}),
+  );
+  await saveRecords(database, {words});
+  const cardIds = await listCardIds({isOwnWords: true});
+  const newerWords = words.slice(150).filter(word => cardIds.includes(word.id));
+  expect(newerWords.length).toBeGreaterThan(cardIds.length / 2);
+});

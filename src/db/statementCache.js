@@ -23,7 +23,9 @@ export const addStatementCache = database => {
     getAllAsync,
     getFirstAsync: async (sql, parameters) =>
       (await getAllAsync(sql, parameters))[0] ?? null,
-    runAsync: getAllAsync,
+    runAsync: async (sql, parameters) => {
+      await getAllAsync(sql, parameters);
+    },
     execAsync: sql => database.execAsync(sql),
     withTransactionAsync: task => database.withTransactionAsync(task),
     closeAsync: () => database.closeAsync(),

@@ -13,8 +13,8 @@ import {
 } from './deckCards';
 
 /**
- * Builds the FROM and WHERE clauses of the cards of `deck` that can be reviewed. All decks hold the
- * own and saved words of either language, and each entry whose id starts with a target language.
+ * Builds the FROM and WHERE clauses of the cards of `deck` that can be reviewed. Without `deck`,
+ * these are the own and saved words, and each entry whose id starts with a target language.
  */
 export const buildActiveCardSource = ({settings, deck}) => ({
   source: `cards WHERE EXISTS (
