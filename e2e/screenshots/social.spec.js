@@ -41,6 +41,15 @@ test('league', async ({page}) => {
   await captureScreen(page, 'social/league-no-xp');
 });
 
+test('league results without a promotion', async ({page, secondPage}) => {
+  const members = await createLeagueGroup(3);
+  await openSocialScreen(page, members[15], 'Лиг');
+  await openSocialScreen(secondPage, members[29], 'Лиг');
+  await closeLeagueWeek(members[0]);
+  await captureWithText(page, 'social/league-unchanged', /лигтээ үлдлээ$/);
+  await captureWithText(secondPage, 'social/league-demoted', /буурлаа$/);
+});
+
 test('friends', async ({page}) => {
   const [learner, friend, sender, recipient, blocked] = await createLearners(5);
   const longNameFriend = await createLearner({
@@ -64,6 +73,10 @@ test('friends', async ({page}) => {
   await captureScreen(page, 'social/friends-profile');
   await pressButton(page, 'Блоклох');
   await captureScreen(page, 'social/friends-block');
+  await pressButton(page, 'Болих');
+  await pressButton(page, /^1-р байр/);
+  await pressButton(page, 'Найзаас хасах');
+  await captureScreen(page, 'social/friends-unfriend');
   await pressButton(page, 'Болих');
   await pressButton(page, 'Блоклосон хүмүүс');
   await captureScreen(page, 'social/friends-blocked');

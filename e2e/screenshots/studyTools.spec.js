@@ -139,6 +139,15 @@ test('empty progress, level check, known word and report', async ({page}) => {
   await captureWithText(page, 'tools/check-quit', 'Сорилыг орхих уу?');
 });
 
+test('typing practice in English', async ({page}) => {
+  await openApp(page, await createLearner({settings: {targets: ['en']}}));
+  await openTab(page, 'Багц');
+  await pressButton(page, /^A1,/);
+  await pressButton(page, 'Дасгал');
+  await pressButton(page, /^Бичих/);
+  await captureWithText(page, 'tools/practice-typing-en', /^Эхний үсэг/);
+});
+
 test('practice modes and the text reader', async ({page}) => {
   const learner = await createLearner({settings: SETTINGS});
   const cardId = await findEntryId(learner.database, '经济');
