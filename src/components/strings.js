@@ -2,6 +2,8 @@ export default {
   acknowledge: 'Ойлголоо',
   back: 'Буцах',
   cancel: 'Болих',
+  clearHistory: 'Түүхийг арилгах',
+  clearHistoryTitle: 'Хайлтын түүхээ арилгах уу?',
   clearQuery: 'Хайлтыг арилгах',
   close: 'Хаах',
   closeDialog: 'Цонхыг хаах',

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
+import ClearHistoryDialog from '../../components/ClearHistoryDialog';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Tag from '../../components/Tag';
@@ -12,11 +12,6 @@ import strings from './strings';
 
 const SearchHistory = ({history, onSelect, onClear}) => {
   const [isConfirming, setIsConfirming] = useState(false);
-  const confirmClearing = () => {
-    setIsConfirming(false);
-    onClear();
-  };
-
   return (
     <View style={styles.container}>
       <View style={styles.header}>
@@ -41,13 +36,8 @@ const SearchHistory = ({history, onSelect, onClear}) => {
         ))}
       </ListCard>
       {isConfirming && (
-        <Dialog
-          title={strings.clearHistoryTitle}
-          action={{
-            label: strings.confirmClearHistory,
-            variant: 'danger',
-            onPress: confirmClearing,
-          }}
+        <ClearHistoryDialog
+          onConfirm={onClear}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

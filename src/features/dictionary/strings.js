@@ -6,8 +6,6 @@ export default {
   allLevels: 'Бүгд',
   historyTitle: 'Сүүлд хайсан',
   clearHistory: 'Арилгах',
-  clearHistoryTitle: 'Хайлтын түүхээ арилгах уу?',
-  confirmClearHistory: 'Түүхийг арилгах',
   introTitle: 'Ямар үг хайх вэ?',
   introMessages: {
     zh: '学, xue, сурах, surah гээд аль амраар нь бичээрэй.',

@@ -1,23 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import Card from '../../components/Card';
-import IconBadge from '../../components/IconBadge';
-import Text from '../../components/Text';
+import ShortcutTile from '../../components/ShortcutTile';
 import {useSettings} from '../../hooks/useSettings';
 import {ROUTES} from '../../navigation/routes';
 import {GAP} from '../../theme';
 import strings from './strings';
 
-const Shortcut = ({route, icon, color, label}) => {
+const Shortcut = ({route, ...props}) => {
   const navigation = useNavigation();
-  return (
-    <Card onPress={() => navigation.navigate(route)} style={styles.shortcut}>
-      <IconBadge icon={icon} color={color} />
-      <Text variant="captionBold" size={14} align="center">
-        {label}
-      </Text>
-    </Card>
-  );
+  return <ShortcutTile {...props} onPress={() => navigation.navigate(route)} />;
 };
 
 const Shortcuts = () => {
@@ -50,7 +41,6 @@ const Shortcuts = () => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: GAP},
-  shortcut: {alignItems: 'center', flex: 1, gap: 8, paddingHorizontal: 2},
 });
 
 export default Shortcuts;

@@ -25,7 +25,7 @@ const openProfile = async () => {
 test('search history is cleared after confirmation', async () => {
   await openProfile();
   await pressButton('Хайлтын түүх арилгах');
-  await pressButton('Арилгах');
+  await pressButton('Түүхийг арилгах');
   await screen.findByText('Хайлтын түүхийг арилгалаа.');
   expect(await loadSearchHistory(TEST_USER.id)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import Dialog from '../../components/Dialog';
+import ClearHistoryDialog from '../../components/ClearHistoryDialog';
 import {useSearchHistory} from '../../hooks/useSearchHistory';
 import {showToast} from '../../store/uiStore';
 import ModalRow from './ModalRow';
@@ -12,18 +12,12 @@ const SearchHistoryRow = () => {
       color="green"
       title={strings.clearHistory}
       renderModal={closeModal => (
-        <Dialog
-          title={strings.clearHistoryTitle}
-          action={{
-            variant: 'danger',
-            label: strings.clearHistoryAction,
-            onPress: () => {
-              closeModal();
-              clearHistory(undefined, {
-                onSuccess: () => showToast(strings.historyCleared),
-              });
-            },
-          }}
+        <ClearHistoryDialog
+          onConfirm={() =>
+            clearHistory(undefined, {
+              onSuccess: () => showToast(strings.historyCleared),
+            })
+          }
           onDismiss={closeModal}
         />
       )}

@@ -47,8 +47,6 @@ export default {
   notifications: 'Өдөр бүр сануулах',
 
   clearHistory: 'Хайлтын түүх арилгах',
-  clearHistoryTitle: 'Хайлтын түүхээ арилгах уу?',
-  clearHistoryAction: 'Арилгах',
   historyCleared: 'Хайлтын түүхийг арилгалаа.',
   exportData: 'Мэдээллээ татах',
   exportDescription: 'Үгс, давталт, тохиргоо нэг файлд',
