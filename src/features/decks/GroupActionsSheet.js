@@ -10,6 +10,7 @@ import {listDeckItems} from '../../db/decks';
 import {deleteGroup, renameGroup} from '../../db/groups';
 import {formatWordList, getExportFileName} from '../../domain/wordExport';
 import {useAccount} from '../../hooks/useAccount';
+import {useExclusiveMutation} from '../../hooks/useExclusiveMutation';
 import {useLocalMutation} from '../../hooks/useLocalMutation';
 import {useServices} from '../../services/ServicesContext';
 import {showErrorToast} from '../../store/uiStore';
@@ -27,18 +28,22 @@ const GroupActionsSheet = ({
   const [dialog, setDialog] = useState(null);
   const renaming = useLocalMutation(renameGroup, {onSuccess: onDismiss});
   const deletion = useLocalMutation(deleteGroup, {onSuccess: onDeleted});
-  const fileExport = useMutation({
-    mutationFn: async () => {
-      const items = await listDeckItems(database, {deck: {groupId: group.id}});
-      await sharing.shareTextFile({
-        fileName: getExportFileName(group.name),
-        text: formatWordList(items),
-        mimeType: 'text/csv',
-      });
-    },
-    onSuccess: onDismiss,
-    onError: showErrorToast,
-  });
+  const fileExport = useExclusiveMutation(
+    useMutation({
+      mutationFn: async () => {
+        const items = await listDeckItems(database, {
+          deck: {groupId: group.id},
+        });
+        await sharing.shareTextFile({
+          fileName: getExportFileName(group.name),
+          text: formatWordList(items),
+          mimeType: 'text/csv',
+        });
+      },
+      onSuccess: onDismiss,
+      onError: showErrorToast,
+    }),
+  );
 
   if (dialog === 'rename') {
     return (
