@@ -39,7 +39,6 @@ const ERROR_MESSAGES = {
   post_not_found: 'Энэ нийтлэл харагдахаа больжээ.',
   posting_suspended:
     'Дүрэм зөрчсөн тул нийтлэл бичих эрхийг тань түр хаасан байна.',
-  premium_required: 'Премиум эрх тань дууссан байна.',
   purchase_already_owned:
     'Та энэ эрхийг авсан байна. «Худалдан авалт сэргээх»-ийг дараарай.',
   purchase_bound:

@@ -4,7 +4,6 @@ import ErrorState from '../../../components/ErrorState';
 import Sheet from '../../../components/Sheet';
 import Skeleton from '../../../components/Skeleton';
 import StateMessage from '../../../components/StateMessage';
-import {getErrorMessage} from '../../../domain/errorMessages';
 import {ROUTES} from '../../../navigation/routes';
 import ExplanationContent from './ExplanationContent';
 import strings from './strings';
@@ -15,7 +14,7 @@ const ExplanationState = ({item, onOpenPaywall}) => {
   if (error?.code === 'premium_required') {
     return (
       <StateMessage
-        title={getErrorMessage(error)}
+        title={strings.premiumExpired}
         action={{label: strings.openPaywall, onPress: onOpenPaywall}}
       />
     );

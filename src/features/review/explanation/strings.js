@@ -6,6 +6,7 @@ export default {
   generating: 'Тайлбар бичиж байна. Хэсэг хүлээгээрэй.',
   memoryAid: 'Цээжлэх арга',
   openPaywall: 'Премиум эрх авах',
+  premiumExpired: 'Премиум эрх тань дууссан байна',
   usage: 'Хэрэглээ',
   formatTitle: headword => `Тайлбар: ${headword}`,
 };

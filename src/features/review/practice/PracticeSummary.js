@@ -2,9 +2,12 @@ import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
 import Celebration from '../../../components/Celebration';
 import Screen from '../../../components/Screen';
+import {summarizeLogs} from '../../../domain/reviewSession';
 import SessionResults from '../SessionResults';
 import reviewStrings from '../strings';
 import strings from './strings';
+
+const MAX_LOW_ACCURACY_PERCENT = 50;
 
 const PracticeSummary = ({logs, onRepeat, onFinish}) => (
   <Screen
@@ -16,7 +19,11 @@ const PracticeSummary = ({logs, onRepeat, onFinish}) => (
       </>
     }>
     <Celebration
-      title={reviewStrings.summaryTitle}
+      title={
+        summarizeLogs(logs).accuracyPercent > MAX_LOW_ACCURACY_PERCENT
+          ? reviewStrings.summaryTitle
+          : strings.lowAccuracyTitle
+      }
       subtitle={strings.summarySubtitle}
     />
     <SessionResults logs={logs} />

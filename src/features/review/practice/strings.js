@@ -31,6 +31,7 @@ export default {
   emptyMessage:
     'Мэддэг болон зогсоосон үгс дасгалд орохгүй. Бичих дасгалд хятад үг пиньиньтэй байх ёстой.',
   changeMode: 'Өөр дасгал сонгох',
+  lowAccuracyTitle: 'Дахиад оролдоорой!',
   summarySubtitle: 'Дасгал дууслаа',
   repeat: 'Дахин дасгал хийх',
   formatSpellingHint: headword =>

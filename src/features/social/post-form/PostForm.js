@@ -82,7 +82,7 @@ const PostForm = ({userId, defaultValues}) => {
 };
 
 const styles = StyleSheet.create({
-  input: {fontFamily: FONTS.reading},
+  input: {fontFamily: FONTS.reading, maxHeight: 200},
   tallInput: {minHeight: 200},
 });
 
