@@ -17,7 +17,7 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 
 def create_api() -> FastAPI:
     """Create the routes and middleware, which need no settings."""
-    app = FastAPI(title="Toti", version="1.0.0", openapi_url=None)
+    app = FastAPI(title="Toti", version="1.1.0", openapi_url=None)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=DEFAULT_MAX_BODY_BYTES)
     app.add_middleware(OversizedRequestMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
