@@ -4,7 +4,7 @@ import {OWN_DECK_ID, SAVED_DECK_ID} from './deckCards';
 import {runTransaction} from './transactions';
 
 // A change to `columns` of `table` affects `cardIds`, which is SQL over the changed row `new`.
-const SOURCES = [
+const SOURCE_TABLES = [
   {table: 'cards', columns: ['state'], cardIds: 'new.id'},
   {
     table: 'cardPreferences',
@@ -26,7 +26,7 @@ const SOURCES = [
 ];
 
 /** Builds the statements that rewrite the rows of the SQL list `cardIds`, or without it all rows. */
-const buildRefresh = cardIds => {
+const buildRefreshSql = cardIds => {
   const matchCard = column => (cardIds ? `${column} IN (${cardIds})` : 'true');
   const liveWords = `words WHERE ${matchCard('id')} AND NOT deleted`;
   const liveLinks = `groupWords WHERE ${matchCard('cardId')} AND NOT deleted
@@ -54,20 +54,20 @@ const buildRefresh = cardIds => {
 // Only a temporary trigger can read the attached dictionary. Records are never physically deleted.
 const buildTriggers = ({table, columns, cardIds}) => `
   CREATE TEMP TRIGGER ${table}Inserted AFTER INSERT ON main.${table}
-  BEGIN ${buildRefresh(cardIds)} END;
+  BEGIN ${buildRefreshSql(cardIds)} END;
   CREATE TEMP TRIGGER ${table}Updated AFTER UPDATE ON main.${table}
   WHEN ${columns.map(column => `new.${column} != old.${column}`).join(' OR ')}
-  BEGIN ${buildRefresh(cardIds)} END;`;
+  BEGIN ${buildRefreshSql(cardIds)} END;`;
 
 /** Keeps `deckCards` current on this connection, and rebuilds it if the dictionary's levels changed. */
 export const prepareDeckCards = database =>
   runTransaction(database, async () => {
-    await database.execAsync(SOURCES.map(buildTriggers).join(''));
+    await database.execAsync(SOURCE_TABLES.map(buildTriggers).join(''));
     const isCurrent = await database.getFirstAsync(
       'SELECT 1 FROM deckMetadata JOIN dictionary.levelMetadata USING (levelChecksum)',
     );
     if (!isCurrent) {
-      await database.execAsync(`${buildRefresh()}
+      await database.execAsync(`${buildRefreshSql()}
         UPDATE deckMetadata SET levelChecksum = (SELECT levelChecksum FROM dictionary.levelMetadata)`);
     }
   });

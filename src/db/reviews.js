@@ -44,7 +44,7 @@ export const replayCards = async (database, cardIds) => {
   await writeRecords(database, 'cards', changedCards);
 };
 
-const recomputeFromLogs = async (database, changedLog) => {
+const recomputeCardAndTotals = async (database, changedLog) => {
   await replayCards(database, [changedLog.cardId]);
   await updateDailyTotals(
     database,
@@ -82,7 +82,7 @@ export const recordGrade = (database, {cardId, grade, now}) =>
     await writeRecords(database, 'cards', [gradedCard]);
     if (nextDate || card.lastReviewedAt >= now) {
       // The device's date or clock is behind an earlier grade.
-      await recomputeFromLogs(database, log);
+      await recomputeCardAndTotals(database, log);
     } else {
       await addLogToTotals(database, log);
     }
@@ -92,5 +92,5 @@ export const recordGrade = (database, {cardId, grade, now}) =>
 export const undoGrade = (database, log) =>
   runTransaction(database, async () => {
     await writeRecords(database, 'reviewLogs', [{...log, deleted: true}]);
-    await recomputeFromLogs(database, log);
+    await recomputeCardAndTotals(database, log);
   });
