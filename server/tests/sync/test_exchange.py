@@ -99,6 +99,12 @@ def test_pages_deliver_each_record_once(client):
     assert len({record["id"] for page in pages for record in page}) == 8
 
 
+def test_page_without_a_requested_size_has_2000_records(client):
+    sync_records(client, groups=[build_group() for _ in range(2000)])
+    sync_records(client, groups=[build_group()])
+    assert len(sync_records(client)["changes"]["groups"]) == 2000
+
+
 def test_parallel_requests_get_distinct_sequence_numbers(client):
     with client, ThreadPoolExecutor(8) as executor:
         responses = list(
